@@ -1,0 +1,24 @@
+/** The pack record for a recording of a bird. */
+import { z } from 'zod';
+
+import { idSchema, packPathSchema, translationSchema } from './primitives';
+
+const spectrogramSchema = z.object({
+  localPath: packPathSchema,
+  /** The frequency at the image's top edge. */
+  maxFrequencyHz: z.number().positive(),
+});
+
+export const callSchema = z.object({
+  id: idSchema,
+  speciesId: idSchema,
+  label: z.string(),
+  labelEn: translationSchema,
+  localPath: packPathSchema,
+  durationSec: z.number().positive(),
+  credit: z.string().optional(),
+  creditEn: translationSchema,
+  spectrogram: spectrogramSchema.optional(),
+});
+
+export type Call = z.infer<typeof callSchema>;

@@ -1,0 +1,35 @@
+export type { Area, BoundingBox, PointOfInterest, TileSet } from './area';
+export { DEFAULT_COOLDOWN_MIN, DEFAULT_TRIGGER_RSSI } from './beacon';
+export type { Beacon, BeaconMessage } from './beacon';
+export type { Call } from './call';
+export {
+  computeDistanceM,
+  METERS_PER_LATITUDE_DEGREE,
+  parseRouteVertices,
+  RADIANS_PER_DEGREE,
+} from './geometry';
+export type { Coordinate, RouteVertex } from './geometry';
+export { BYTES_PER_MB, manifestSchema } from './manifest';
+export type { Manifest, ManifestPart } from './manifest';
+export {
+  listMediaPaths,
+  PACK_DOCUMENT_NAMES,
+  PACK_FORMAT_VERSION,
+  packContentSchema,
+} from './pack';
+export type { PackContent, PackDocumentName, Park } from './pack';
+export type { Photo } from './photo';
+export { isPackPath } from './primitives';
+export { buildSearchFields, normalizeSearchText, romanizeReading } from './searchKeys';
+export type { Species, SpeciesKind } from './species';
+export type { SurveyItem } from './surveyItem';
+export {
+  MAX_RATING,
+  MAX_TEXT_ANSWER_LENGTH,
+  MIN_RATING,
+  ratingAnswerSchema,
+  surveySubmissionSchema,
+  textAnswerSchema,
+} from './surveyResponse';
+export type { SurveyAnswer, SurveySubmission } from './surveyResponse';
+export { countCodePoints } from './text';

@@ -1,0 +1,24 @@
+/** The body of `GET /pack/manifest`. Only `version`, `sizeMb` and `url` are required. */
+import { z } from 'zod';
+
+import { sha256Schema } from './primitives';
+
+export const BYTES_PER_MB = 1_000_000;
+
+const manifestPartSchema = z.object({
+  url: z.string().min(1),
+  sizeBytes: z.int().positive(),
+  sha256: sha256Schema,
+});
+
+export const manifestSchema = z.object({
+  version: z.int().nonnegative(),
+  sizeMb: z.number().nonnegative(),
+  url: z.string().min(1),
+  formatVersion: z.int().positive().optional(),
+  sha256: sha256Schema.optional(),
+  parts: z.array(manifestPartSchema).min(1).optional(),
+});
+
+export type Manifest = z.infer<typeof manifestSchema>;
+export type ManifestPart = z.infer<typeof manifestPartSchema>;

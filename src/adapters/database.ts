@@ -1,0 +1,9 @@
+export type SqlValue = string | number | null;
+
+/** One SQLite connection, opened on first use. `src/database` adds transactions and migrations. */
+export interface Database {
+  /** Executes one or more statements that have no parameters. */
+  executeScript(sql: string): Promise<void>;
+  runStatement(sql: string, parameters?: SqlValue[]): Promise<{ changedRowCount: number }>;
+  queryRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+}

@@ -1,0 +1,17 @@
+import type { Unsubscribe } from './subscription';
+
+export interface LocalNotification {
+  /** Unique for each delivery. Presenting an id again replaces that notification. */
+  id: string;
+  title: string;
+  body: string;
+  data: Record<string, string>;
+}
+
+export interface NotificationScheduler {
+  /** Creates or renames the Android channel. `channelName` is shown in the system settings. */
+  configureChannel(channelName: string): Promise<void>;
+  presentNotification(notification: LocalNotification): Promise<void>;
+  /** Reports each tap once, including the tap that launched the process. */
+  subscribeToTaps(listener: (data: LocalNotification['data']) => void): Unsubscribe;
+}
