@@ -1,0 +1,107 @@
+/** The parts that dialogs and sheets share. */
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { COMMON_STRINGS, useLocalizedStrings } from '@/i18n';
+import { SPACING, useDesignTokens } from '@/theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface OverlayProps {
+  title: string;
+  /** Called for the close button, the backdrop, Android's back button and the Escape key. */
+  onClose(): void;
+  headerAction?: ReactNode;
+  /** Stays visible beneath the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A native modal is above every screen, so it is hidden while another screen has focus. */
+export function OverlayModal({
+  title,
+  onClose,
+  children,
+}: Pick<OverlayProps, 'title' | 'onClose' | 'children'>): ReactElement {
+  const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      aria-label={title}
+      visible={isFocused}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
+
+export function OverlayBackdrop({ onClose }: Pick<OverlayProps, 'onClose'>): ReactElement {
+  const { colors } = useDesignTokens();
+  return (
+    <Pressable
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onClose()}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+    />
+  );
+}
+
+export function OverlayContent({
+  title,
+  onClose,
+  headerAction,
+  footer,
+  children,
+}: OverlayProps): ReactElement {
+  const strings = useLocalizedStrings(COMMON_STRINGS);
+  return (
+    <>
+      <View style={styles.header}>
+        <AppText role="heading" variant="section" style={styles.title}>
+          {title}
+        </AppText>
+        {headerAction}
+        <IconButton icon="close" accessibilityLabel={strings.close} onPress={onClose} />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+    paddingLeft: SPACING.xl,
+    paddingRight: SPACING.sm,
+  },
+  title: { flex: 1 },
+  scrollView: { flexGrow: 0 },
+  content: {
+    gap: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingHorizontal: SPACING.xl,
+    paddingBottom: SPACING.xl,
+  },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
+});

@@ -1,0 +1,2 @@
+export { createAppDatabase } from './appDatabase';
+export type { AppDatabase, SqlExecutor } from './appDatabase';
