@@ -15,6 +15,11 @@ export interface BeaconScanner {
   /** Starts scanning for iBeacons, replacing a running scan. Android also reports other UUIDs. */
   startScan(uuids: readonly string[]): Promise<void>;
   stopScan(): Promise<void>;
+  /**
+   * Lets a running scan restart before the OS expires it. Android suspends timers in the
+   * background, so call it on every position fix and resume. It has no effect without a scan.
+   */
+  maintainScan(): void;
   subscribeToAdvertisements(listener: (advertisement: BeaconAdvertisement) => void): Unsubscribe;
   /** Fires when a running scan ends with an error. */
   subscribeToScanErrors(listener: (error: Error) => void): Unsubscribe;
