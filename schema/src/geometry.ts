@@ -1,4 +1,5 @@
 /** Geodesy and route parsing that the app and the pack builder share. */
+import type { Area } from './area';
 
 export interface Coordinate {
   lat: number;
@@ -8,6 +9,8 @@ export interface Coordinate {
 export interface RouteVertex extends Coordinate {
   elevationM?: number;
 }
+
+export type RouteFields = Pick<Area, 'routeGeoJson' | 'lengthKm' | 'bbox'>;
 
 const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -27,4 +30,25 @@ export function computeDistanceM(from: Coordinate, to: Coordinate): number {
 export function parseRouteVertices(routeGeoJson: string): RouteVertex[] {
   const { coordinates } = JSON.parse(routeGeoJson) as { coordinates: [number, number, number?][] };
   return coordinates.map(([lon, lat, elevationM]) => ({ lat, lon, elevationM }));
+}
+
+/** Derives an area's route fields from at least two vertices. */
+export function buildRouteFields(vertices: RouteVertex[]): RouteFields {
+  let lengthM = 0;
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [index, vertex] of vertices.entries()) {
+    if (index > 0) lengthM += computeDistanceM(vertices[index - 1], vertex);
+    west = Math.min(west, vertex.lon);
+    south = Math.min(south, vertex.lat);
+    east = Math.max(east, vertex.lon);
+    north = Math.max(north, vertex.lat);
+  }
+  const coordinates = vertices.map(({ lon, lat, elevationM }) =>
+    elevationM === undefined ? [lon, lat] : [lon, lat, elevationM],
+  );
+  return {
+    routeGeoJson: JSON.stringify({ type: 'LineString', coordinates }),
+    lengthKm: Math.round(lengthM / 10) / 100,
+    bbox: [west, south, east, north],
+  };
 }

@@ -3,12 +3,13 @@ export { DEFAULT_COOLDOWN_MIN, DEFAULT_TRIGGER_RSSI } from './beacon';
 export type { Beacon, BeaconMessage } from './beacon';
 export type { Call } from './call';
 export {
+  buildRouteFields,
   computeDistanceM,
   METERS_PER_LATITUDE_DEGREE,
   parseRouteVertices,
   RADIANS_PER_DEGREE,
 } from './geometry';
-export type { Coordinate, RouteVertex } from './geometry';
+export type { Coordinate, RouteFields, RouteVertex } from './geometry';
 export { BYTES_PER_MB, manifestSchema } from './manifest';
 export type { Manifest, ManifestPart } from './manifest';
 export {

@@ -1,0 +1,17 @@
+/** A small fixed pack for tests, and factories for packs of any size. */
+export { createZipArchive, writePackDirectory } from '@yamabiko/pack-builder/publishing';
+export type { PublishedPack } from '@yamabiko/pack-builder/publishing';
+
+export { FIXED_PACK_CONTENT } from './fixedPackContent';
+export { buildPackFiles, buildPublishedPack } from './publishedPack';
+export {
+  BEACON_UUID,
+  buildArea,
+  buildBeacon,
+  buildCall,
+  buildMessage,
+  buildPhoto,
+  buildPoint,
+  buildSpecies,
+  buildSurveyItem,
+} from './recordFactories';

@@ -1,0 +1,48 @@
+import {
+  assemblePublishedPack,
+  buildPackParts,
+  serializePackDocuments,
+} from '@yamabiko/pack-builder/publishing';
+import type { PackFiles, PublishedPack } from '@yamabiko/pack-builder/publishing';
+import type { PackContent } from '@yamabiko/schema';
+
+import { FIXED_PACK_CONTENT } from './fixedPackContent';
+import { generatePng, generateWav } from './generatedMedia';
+
+interface PublishedPackOptions {
+  content?: PackContent;
+  version?: number;
+  /** Replaces the files of `content`, to add tiles or to make a corrupt pack. */
+  files?: PackFiles;
+}
+
+/** Returns the JSON documents, and a generated PNG or WAV for each media path. */
+export function buildPackFiles(content: PackContent = FIXED_PACK_CONTENT): PackFiles {
+  const files = serializePackDocuments(content);
+  const addImage = (path: string | undefined, widthPx: number, heightPx: number): void => {
+    if (path) files.set(path, generatePng(path, widthPx, heightPx));
+  };
+  for (const photo of content.photos) {
+    addImage(photo.localPath, photo.widthPx ?? 160, photo.heightPx ?? 120);
+    addImage(photo.thumbnailPath, 48, 48);
+  }
+  for (const call of content.calls) {
+    files.set(call.localPath, generateWav(call.localPath, call.durationSec));
+    addImage(call.spectrogram?.localPath, 160, 40);
+  }
+  return files;
+}
+
+export async function buildPublishedPack({
+  content = FIXED_PACK_CONTENT,
+  version = 1,
+  files = buildPackFiles(content),
+}: PublishedPackOptions = {}): Promise<PublishedPack> {
+  const parts = await buildPackParts(content, files);
+  return assemblePublishedPack({
+    version,
+    formatVersion: content.park.formatVersion,
+    files,
+    parts,
+  });
+}

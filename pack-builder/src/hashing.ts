@@ -1,0 +1,6 @@
+import { createHash } from 'node:crypto';
+
+/** Returns the digest in lowercase hexadecimal. */
+export function computeSha256(data: Uint8Array | string): string {
+  return createHash('sha256').update(data).digest('hex');
+}
