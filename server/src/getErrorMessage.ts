@@ -1,0 +1,5 @@
+/** Also covers the `AggregateError` of a dual-stack connection, whose own message is empty. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof AggregateError) return error.errors.map(getErrorMessage).join('; ');
+  return error instanceof Error ? error.message : String(error);
+}

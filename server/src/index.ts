@@ -1,0 +1,4 @@
+export { createServer } from './createServer';
+export type { ServerOptions } from './createServer';
+export { migrateDatabase } from './database/migrateDatabase';
+export { getErrorMessage } from './getErrorMessage';
