@@ -13,6 +13,7 @@ export type { IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { LoadingIndicator } from './LoadingIndicator';
 export { ProgressBar } from './ProgressBar';
+export { AppFailureScreen, RootErrorBoundary } from './RootErrorBoundary';
 export { Screen } from './Screen';
 export { ScrollPage } from './ScrollPage';
 export { Sheet, SheetLayout } from './Sheet';

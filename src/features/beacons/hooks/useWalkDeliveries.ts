@@ -1,0 +1,14 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useAppServices } from '@/context';
+
+import type { GuidanceDelivery } from '../services/guidanceService';
+
+/** The guidance received on one walk. */
+export function useWalkDeliveries(walkId: string | undefined): readonly GuidanceDelivery[] {
+  return useStore(
+    useAppServices().guidance.store,
+    useShallow(({ deliveries }) => deliveries.filter((delivery) => delivery.walkId === walkId)),
+  );
+}

@@ -1,0 +1,2 @@
+export { createGuidanceService } from './services/guidanceService';
+export type { GuidanceService } from './services/guidanceService';

@@ -1,0 +1,2 @@
+export { createCallPlayerService } from './services/callPlayerService';
+export type { CallPlayerService } from './services/callPlayerService';

@@ -1,0 +1,1 @@
+export { CallPlayerCard } from './components/CallPlayerCard';

@@ -1,0 +1,1 @@
+export { GuideListScreen } from './screens/GuideListScreen';

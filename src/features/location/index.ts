@@ -1,0 +1,2 @@
+export { createLocationService } from './services/locationService';
+export type { LocationService } from './services/locationService';

@@ -1,0 +1,2 @@
+export { AreaListScreen } from './screens/AreaListScreen';
+export { AreaMapScreen } from './screens/AreaMapScreen';

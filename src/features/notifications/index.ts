@@ -1,0 +1,2 @@
+export { createNotificationService } from './services/notificationService';
+export type { NotificationService } from './services/notificationService';

@@ -1,0 +1,2 @@
+export { InAppBanner } from './components/InAppBanner';
+export { useNotificationNavigation } from './hooks/useNotificationNavigation';

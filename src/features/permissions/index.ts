@@ -1,0 +1,2 @@
+export { createPermissionService, PERMISSION_NAMES } from './services/permissionService';
+export type { PermissionService, PermissionStatuses } from './services/permissionService';

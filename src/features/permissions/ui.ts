@@ -1,0 +1,1 @@
+export { usePermissionStatus } from './hooks/usePermissionStatus';

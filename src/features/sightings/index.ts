@@ -1,0 +1,2 @@
+export { createSightingService } from './services/sightingService';
+export type { SightingService } from './services/sightingService';

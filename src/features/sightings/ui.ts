@@ -1,0 +1,2 @@
+export { useSightingCount } from './hooks/useSightingCount';
+export { MySightingsScreen } from './screens/MySightingsScreen';

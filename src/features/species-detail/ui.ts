@@ -1,0 +1,1 @@
+export { SpeciesDetailScreen } from './screens/SpeciesDetailScreen';

@@ -1,0 +1,3 @@
+export type { Walk } from './domain/walk';
+export { createWalkService } from './services/walkService';
+export type { WalkService } from './services/walkService';

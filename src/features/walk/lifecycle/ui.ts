@@ -1,0 +1,2 @@
+export { StartWalkButton } from './components/StartWalkButton';
+export { useCurrentWalk } from './hooks/useCurrentWalk';

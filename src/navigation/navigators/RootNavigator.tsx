@@ -1,0 +1,61 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { NotificationDetailScreen } from '@/features/beacons/ui';
+import { useNotificationNavigation } from '@/features/notifications/ui';
+import { SettingsScreen } from '@/features/settings/ui';
+import { SpeciesDetailScreen } from '@/features/species-detail/ui';
+import { QuestionnaireScreen } from '@/features/survey/ui';
+import { type DesignTokens, useDesignTokens } from '@/theme';
+
+import { TabNavigator } from './TabNavigator';
+import { useStackScreenOptions } from './useStackScreenOptions';
+import type { RootStackParamList } from '../routes';
+
+const RootStack = createNativeStackNavigator<RootStackParamList>();
+
+function buildNavigationTheme({ scheme, colors }: DesignTokens): Theme {
+  return {
+    dark: scheme === 'dark',
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.selection,
+      background: colors.screenBackground,
+      card: colors.surfaceBackground,
+      text: colors.primaryText,
+      border: colors.divider,
+      notification: colors.error,
+    },
+  };
+}
+
+export function RootNavigator(): ReactElement {
+  const tokens = useDesignTokens();
+  const theme = useMemo(() => buildNavigationTheme(tokens), [tokens]);
+  const screenOptions = useStackScreenOptions();
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
+  useNotificationNavigation(isReady ? navigationRef : null);
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      <RootStack.Navigator screenOptions={screenOptions}>
+        <RootStack.Screen name="Tabs" component={TabNavigator} />
+        <RootStack.Screen name="SpeciesDetail" component={SpeciesDetailScreen} />
+        <RootStack.Screen name="NotificationDetail" component={NotificationDetailScreen} />
+        <RootStack.Screen name="Questionnaire" component={QuestionnaireScreen} />
+        <RootStack.Screen name="Settings" component={SettingsScreen} />
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}

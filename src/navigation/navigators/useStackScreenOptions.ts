@@ -1,0 +1,7 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+/** Each screen draws its own header with `Screen`. */
+export function useStackScreenOptions(): NativeStackNavigationOptions {
+  return { headerShown: false, animation: useReducedMotion() ? 'fade' : 'slide_from_right' };
+}
