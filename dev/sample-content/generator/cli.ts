@@ -1,14 +1,20 @@
-/** Entry point of `npm run sample:build`. */
-import { program } from 'commander';
+/** `npm run sample:build` */
+import { runBuildCommand } from '@yamabiko/pack-builder';
+import { Command } from 'commander';
 
-import { buildSamplePack } from './buildSamplePack';
+import { generateSampleMedia } from './generateSampleMedia';
+import { SAMPLE_CONTENT_DIRECTORY } from './samplePaths';
 
-program
-  .name('npm run sample:build --')
-  .description('Generate the sample media and publish the sample pack.')
-  .requiredOption('--output <packDirectory>', 'directory that receives the pack and its manifest')
-  .action(async ({ output }: { output: string }) => {
-    await buildSamplePack(output);
-  });
-
-await program.parseAsync();
+await new Command('npm run sample:build --')
+  .description('Generate the sample media and publish the sample as the next pack version.')
+  .requiredOption('--output <packDirectory>', 'the directory that the server serves')
+  .showHelpAfterError()
+  .action(async (options: { output: string }) => {
+    await generateSampleMedia(console.log);
+    const isSuccessful = await runBuildCommand({
+      contentDirectory: SAMPLE_CONTENT_DIRECTORY,
+      outputDirectory: options.output,
+    });
+    process.exitCode = isSuccessful ? 0 : 1;
+  })
+  .parseAsync();
