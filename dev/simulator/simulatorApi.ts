@@ -4,7 +4,7 @@ import type { AppLifecycleState, PermissionName, PermissionState } from '@/adapt
 export interface SimulatorApi {
   /** Grants every permission, finishes onboarding and installs the pack. */
   completeSetup(): Promise<void>;
-  /** Erases all app and simulator data, and restarts the app. */
+  /** Reloads the page with all data erased. `window.simulator` is undefined until the app restarts. */
   resetState(): Promise<void>;
   setPermission(name: PermissionName, state: PermissionState): void;
   /** Stops a running replay. */
@@ -21,6 +21,8 @@ export interface SimulatorApi {
   setBluetoothEnabled(isEnabled: boolean): void;
   setLocationServicesEnabled(isEnabled: boolean): void;
   setPreciseLocationEnabled(isEnabled: boolean): void;
+  /** Without a signal no fix is delivered, so the last one becomes stale. */
+  setGpsSignalEnabled(isEnabled: boolean): void;
   /** Lists every delivery, oldest first, including those already opened or dismissed. */
   listNotifications(): { id: string; title: string; body: string }[];
   /** Unlocks the screen and reports a tap on the notification. */

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import type { DatePickerProps } from '@/adapters';
+import { MIN_TOUCH_TARGET, RADII, SPACING, TEXT_STYLES, useDesignTokens } from '@/theme';
+
+/** Reports an empty string while the typed date is incomplete. */
+export function BrowserDatePicker({
+  value,
+  onChange,
+  accessibilityLabel,
+}: DatePickerProps): ReactElement {
+  const { colors, scheme } = useDesignTokens();
+  return (
+    <input
+      type="date"
+      aria-label={accessibilityLabel}
+      value={value}
+      // Limits the year field to four digits.
+      max="9999-12-31"
+      onChange={(event) => onChange(event.target.value)}
+      style={{
+        boxSizing: 'border-box',
+        minHeight: MIN_TOUCH_TARGET,
+        padding: SPACING.md,
+        border: `1px solid ${colors.controlBorder}`,
+        borderRadius: RADII.control,
+        backgroundColor: colors.insetBackground,
+        color: colors.primaryText,
+        colorScheme: scheme,
+        fontFamily: TEXT_STYLES.body.fontFamily,
+        fontSize: TEXT_STYLES.body.fontSize,
+      }}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import type { Beacon } from '@yamabiko/schema';
+import { type ReactElement, useState } from 'react';
+
+import { AppText, Button } from '@/components/ui';
+import { localizeField } from '@/i18n';
+
+import { PanelCard } from './PanelCard';
+import { Stepper } from './Stepper';
+import type { ReceptionResult } from '../adapters/simulatedBeaconScanner';
+import { useAppSnapshot, useSimulator, useTargetArea } from '../simulatorContext';
+
+const DEFAULT_RSSI = -60;
+const MIN_RSSI = -100;
+const MAX_RSSI = -30;
+const RSSI_STEP = 5;
+
+const RESULT_TEXTS: Record<ReceptionResult, string> = {
+  received: 'The app received it. A beacon notifies once per cooldown.',
+  bluetoothOff: 'Not received: Bluetooth is off.',
+  locationUnavailable: 'Not received: location services or precise location is off.',
+  permissionMissing: 'Not received: the app needs Bluetooth and location permission.',
+  notScanning: 'Not received: the app scans only during a walk.',
+};
+
+function BeaconControls({ beacons }: { beacons: readonly Beacon[] }): ReactElement {
+  const { beaconScanner } = useSimulator().adapters;
+  const { messages, language } = useAppSnapshot();
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const [rssi, setRssi] = useState(DEFAULT_RSSI);
+  const [result, setResult] = useState<ReceptionResult | null>(null);
+  const beaconIndex = Math.min(selectedIndex, beacons.length - 1);
+  const beacon = beacons[beaconIndex];
+  const message = messages.find(({ id }) => id === beacon.messageId);
+  return (
+    <>
+      <Stepper
+        title={message ? localizeField(message, 'title', language) : beacon.id}
+        caption={`${beaconIndex + 1} of ${beacons.length} · major ${beacon.major}, minor ${beacon.minor}`}
+        decrement={{
+          icon: 'chevron-back',
+          accessibilityLabel: 'Previous beacon',
+          isDisabled: beaconIndex === 0,
+          onPress: () => setSelectedIndex(beaconIndex - 1),
+        }}
+        increment={{
+          icon: 'chevron-forward',
+          accessibilityLabel: 'Next beacon',
+          isDisabled: beaconIndex === beacons.length - 1,
+          onPress: () => setSelectedIndex(beaconIndex + 1),
+        }}
+      />
+      <Stepper
+        title={`RSSI ${rssi} dBm`}
+        caption={`${rssi >= beacon.triggerRssi ? 'Reaches' : 'Below'} the trigger of ${beacon.triggerRssi}`}
+        decrement={{
+          icon: 'remove',
+          accessibilityLabel: 'Weaker signal',
+          isDisabled: rssi <= MIN_RSSI,
+          onPress: () => setRssi(rssi - RSSI_STEP),
+        }}
+        increment={{
+          icon: 'add',
+          accessibilityLabel: 'Stronger signal',
+          isDisabled: rssi >= MAX_RSSI,
+          onPress: () => setRssi(rssi + RSSI_STEP),
+        }}
+      />
+      <Button
+        isCompact
+        variant="outlined"
+        label="Emit beacon"
+        onPress={() => setResult(beaconScanner.emitAdvertisement({ ...beacon, rssi }))}
+      />
+      {result && (
+        <AppText
+          role="status"
+          variant="caption"
+          color={result === 'received' ? 'success' : 'warning'}
+        >
+          {RESULT_TEXTS[result]}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+export function BeaconCard(): ReactElement {
+  const area = useTargetArea();
+  const beacons = useAppSnapshot().beacons.filter(({ areaId }) => areaId === area?.id);
+  return (
+    <PanelCard title="Beacons" icon="radio" iconColor="accentText">
+      {beacons.length > 0 ? (
+        <BeaconControls key={area?.id} beacons={beacons} />
+      ) : (
+        <AppText variant="detail" color="secondaryText">
+          {area
+            ? 'This area has no beacons. Open another map.'
+            : 'Beacons arrive with the content.'}
+        </AppText>
+      )}
+    </PanelCard>
+  );
+}
