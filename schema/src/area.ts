@@ -11,6 +11,19 @@ const boundingBoxSchema = z.tuple([
   latitudeSchema,
 ]);
 
+const lineStringSchema = z.object({
+  type: z.literal('LineString'),
+  coordinates: z.array(z.tuple([longitudeSchema, latitudeSchema, z.number().optional()])).min(2),
+});
+
+function isSerializedLineString(text: string): boolean {
+  try {
+    return lineStringSchema.safeParse(JSON.parse(text)).success;
+  } catch {
+    return false;
+  }
+}
+
 export const areaSchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -19,7 +32,9 @@ export const areaSchema = z.object({
   descriptionEn: translationSchema,
   coverPhotoId: idSchema,
   /** A serialized GeoJSON LineString of `[lon, lat]` or `[lon, lat, elevationM]` positions. */
-  routeGeoJson: z.string(),
+  routeGeoJson: z
+    .string()
+    .refine(isSerializedLineString, 'expected a GeoJSON LineString of at least 2 positions'),
   lengthKm: z.number().nonnegative(),
   durationMin: z.int().positive(),
   hasBeacons: z.boolean(),

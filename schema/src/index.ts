@@ -21,6 +21,8 @@ export {
 export type { PackContent, PackDocumentName, Park } from './pack';
 export type { Photo } from './photo';
 export { isPackPath } from './primitives';
+export { findReferenceProblems, formatReferenceProblem } from './references';
+export type { ReferenceProblem } from './references';
 export { buildSearchFields, normalizeSearchText, romanizeReading } from './searchKeys';
 export type { Species, SpeciesKind } from './species';
 export type { SurveyItem } from './surveyItem';

@@ -1,9 +1,9 @@
 /** Turns pack content into archives and a manifest. Loads no native or WebAssembly module. */
-export { readPublishedManifest, writePackDirectory } from './packDirectory';
+export { writePackDirectory } from './packDirectory';
 export { serializePackDocuments } from './packFiles';
 export type { PackFiles } from './packFiles';
 export { buildPackParts } from './packParts';
-export type { PackPart } from './packParts';
 export { assemblePublishedPack } from './publishedPack';
 export type { PublishedPack } from './publishedPack';
+export { publishPack } from './publishPack';
 export { createZipArchive } from './zipArchive';

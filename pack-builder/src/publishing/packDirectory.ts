@@ -1,4 +1,6 @@
 /** The directory that the server serves: `manifest.json`, `<version>.zip`, `parts/<sha256>.zip`. */
+import { existsSync } from 'node:fs';
+import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { manifestSchema } from '@yamabiko/schema';
@@ -12,6 +14,11 @@ const MANIFEST_FILE_NAME = 'manifest.json';
 
 export function resolveArchivePath(packDirectory: string, urlPath: string): string {
   return join(packDirectory, urlPath.slice(PACK_URL_PREFIX.length));
+}
+
+export async function listArchivedVersions(packDirectory: string): Promise<number[]> {
+  const fileNames = existsSync(packDirectory) ? await readdir(packDirectory) : [];
+  return fileNames.filter((name) => /^\d+\.zip$/.test(name)).map((name) => parseInt(name, 10));
 }
 
 /** Returns undefined when nothing has been published to `packDirectory`. */

@@ -1,0 +1,2 @@
+export type { CallFields } from './convertRecording';
+export { createRecordingConverter } from './recordingConverter';

@@ -1,0 +1,3 @@
+/** Combines tables, converted files and tiles into a pack's content. */
+export { compileContent } from './compileContent';
+export type { BuildProgress } from './convertFiles';

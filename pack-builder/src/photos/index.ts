@@ -1,0 +1,2 @@
+export { photoConverter } from './photoConverter';
+export type { PhotoFields } from './photoConverter';

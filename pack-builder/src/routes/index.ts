@@ -1,0 +1,1 @@
+export { convertRoute } from './convertRoute';

@@ -1,0 +1,1 @@
+export { collectTiles } from './collectTiles';
