@@ -3,6 +3,7 @@ export { createZipArchive, writePackDirectory } from '@yamabiko/pack-builder/pub
 export type { PublishedPack } from '@yamabiko/pack-builder/publishing';
 
 export { FIXED_PACK_CONTENT } from './fixedPackContent';
+export { generatePng, generateWav } from './generatedMedia';
 export { buildPackFiles, buildPublishedPack } from './publishedPack';
 export {
   BEACON_UUID,

@@ -1,0 +1,75 @@
+import { parseRouteVertices } from '@yamabiko/schema';
+import { expect, test } from 'vitest';
+
+import { convertRoute } from '..';
+
+const PLANNED_ROUTE = '<rte><rtept lat="10" lon="138"/><rtept lat="11" lon="138"/></rte>';
+
+function buildSegment(latitudes, hour) {
+  const time = hour ? `<time>2024-05-01T${hour}:00:00Z</time>` : '';
+  return `<trkseg>${latitudes.map((lat) => `<trkpt lat="${lat}" lon="138"><ele>900.04</ele>${time}</trkpt>`).join('')}</trkseg>`;
+}
+
+function readVertices(text) {
+  return parseRouteVertices(convertRoute(Buffer.from(text)).routeGeoJson);
+}
+
+test.each([
+  ['GPX', `\uFEFF<?xml version="1.0"?><gpx><trk>${buildSegment([36, 36.009], 10)}</trk></gpx>`],
+  [
+    'KML',
+    '<kml><Placemark><LineString><coordinates>138,36,900 138,36.009,900</coordinates></LineString></Placemark></kml>',
+  ],
+  [
+    'GeoJSON',
+    '{"type":"Feature","geometry":{"type":"LineString","coordinates":[[138,36,900,1714557600],[138,36.009,900,1714558600]]}}',
+  ],
+])('%s gives positions with elevation and no timestamps', (_format, text) => {
+  expect(convertRoute(Buffer.from(text))).toEqual({
+    routeGeoJson: '{"type":"LineString","coordinates":[[138,36,900],[138,36.009,900]]}',
+    lengthKm: 1,
+    bbox: [138, 36, 138, 36.009],
+  });
+});
+
+test.each([
+  [
+    'segments join in time order',
+    `<trk>${buildSegment([3, 4], 12)}${buildSegment([1, 2], 10)}</trk>`,
+    [1, 2, 3, 4],
+  ],
+  [
+    'tracks join in time order',
+    `<trk>${buildSegment([3, 4], 12)}</trk><trk>${buildSegment([1, 2], 10)}</trk>`,
+    [1, 2, 3, 4],
+  ],
+  [
+    'segments without times join in file order',
+    `<trk>${buildSegment([3, 4])}${buildSegment([1, 2])}</trk>`,
+    [3, 4, 1, 2],
+  ],
+  [
+    'a track takes precedence over a planned route',
+    `${PLANNED_ROUTE}<trk>${buildSegment([1, 2])}</trk>`,
+    [1, 2],
+  ],
+  ['a planned route is used when there is no track', PLANNED_ROUTE, [10, 11]],
+])('%s', (_name, body, expectedLatitudes) => {
+  expect(readVertices(`<gpx>${body}</gpx>`).map(({ lat }) => lat)).toEqual(expectedLatitudes);
+});
+
+test('elevations that are all 0 are dropped', () => {
+  expect(readVertices('{"type":"LineString","coordinates":[[138,36,0],[138,37,0]]}')).toEqual([
+    { lon: 138, lat: 36 },
+    { lon: 138, lat: 37 },
+  ]);
+});
+
+test.each([
+  ['<gpx><wpt lat="36" lon="138"/><wpt lat="37" lon="138"/></gpx>', 'waypoints are not a route'],
+  ['{"type":"LineString","coordinates":[[36,138],[37,138]]}', 'latitudes from -90 to 90'],
+  [`<gpx><trk>${buildSegment([1, 2])}<trkseg><trkpt la`, 'well-formed'],
+  ['', 'well-formed'],
+])('rejects %j', (text, expectedMessage) => {
+  expect(() => readVertices(text)).toThrow(expectedMessage);
+});
