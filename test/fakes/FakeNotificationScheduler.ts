@@ -1,0 +1,30 @@
+import type { LocalNotification, NotificationScheduler } from '@/adapters';
+
+import { ListenerSet } from './ListenerSet';
+
+export class FakeNotificationScheduler implements NotificationScheduler {
+  readonly presentedNotifications: LocalNotification[] = [];
+  channelName: string | null = null;
+  private launchTapData: LocalNotification['data'] | null = null;
+  private readonly tapListeners = new ListenerSet<LocalNotification['data']>();
+
+  configureChannel = async (channelName: string) => void (this.channelName = channelName);
+  presentNotification = async (notification: LocalNotification) =>
+    void this.presentedNotifications.push(notification);
+
+  subscribeToTaps = (listener: (data: LocalNotification['data']) => void) => {
+    if (this.launchTapData) listener(this.launchTapData);
+    this.launchTapData = null;
+    return this.tapListeners.addListener(listener);
+  };
+
+  /** With no process running, the tap is reported to the next launch. */
+  tapNotification({ data }: LocalNotification) {
+    if (this.tapListeners.size > 0) this.tapListeners.emitValue(data);
+    else this.launchTapData = data;
+  }
+
+  terminateProcess() {
+    this.tapListeners.removeListeners();
+  }
+}

@@ -1,0 +1,2 @@
+export { flushPromises } from './FakeClock';
+export { FakeDevice } from './FakeDevice';
