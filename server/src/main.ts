@@ -1,4 +1,6 @@
 /** `npm run server`: migrates the database, then serves until SIGINT or SIGTERM. */
+import { setTimeout } from 'node:timers';
+
 import type { FastifyInstance } from 'fastify';
 
 import { readServerConfig } from './config';

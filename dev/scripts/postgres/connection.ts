@@ -21,13 +21,12 @@ function findDefaultHost(): string {
 
 /** The URL of an existing database, from which others are created. `pg` reads the other `PG*`. */
 export function getMaintenanceDatabaseUrl(): string {
-  const { DATABASE_URL, PGDATABASE, PGHOST, PGUSER } = process.env;
-  if (DATABASE_URL) return DATABASE_URL;
+  if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
   const parameters = new URLSearchParams({
-    host: PGHOST || findDefaultHost(),
-    user: PGUSER || userInfo().username,
+    host: process.env.PGHOST || findDefaultHost(),
+    user: process.env.PGUSER || userInfo().username,
   });
-  return `postgresql:///${PGDATABASE || 'postgres'}?${parameters}`;
+  return `postgresql:///${process.env.PGDATABASE || 'postgres'}?${parameters}`;
 }
 
 /** Uses a pattern because `URL` rejects the valid form `postgresql://user@/name`. */
@@ -51,9 +50,4 @@ export async function runQuery<Row extends QueryResultRow>(
   } finally {
     await client.end();
   }
-}
-
-/** The SQLSTATE of a PostgreSQL error, or the code of a system error such as `ECONNREFUSED`. */
-export function getErrorCode(error: unknown): string | undefined {
-  return (error as { code?: string } | undefined)?.code;
 }

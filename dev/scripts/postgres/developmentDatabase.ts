@@ -4,13 +4,9 @@ import { setTimeout } from 'node:timers/promises';
 import { migrateDatabase } from '@yamabiko/server';
 import { Client, escapeIdentifier } from 'pg';
 
-import {
-  getErrorCode,
-  getMaintenanceDatabaseUrl,
-  replaceDatabaseName,
-  runQuery,
-} from './connection';
+import { getMaintenanceDatabaseUrl, replaceDatabaseName, runQuery } from './connection';
 import { diagnoseDatabaseError } from './diagnoseDatabaseError';
+import { getErrorCode } from '../getErrorCode';
 
 const DEFAULT_DATABASE_NAME = 'yamabiko_dev';
 const INVALID_CATALOG_NAME = '3D000';

@@ -1,7 +1,7 @@
 import { getErrorMessage } from '@yamabiko/server';
 import { Client } from 'pg';
 
-import { getErrorCode } from './connection';
+import { getErrorCode } from '../getErrorCode';
 
 const INVALID_AUTHORIZATION = '28000';
 const INSUFFICIENT_PRIVILEGE = '42501';

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { fileURLToPath } from 'node:url';
+import path from 'node:path';
 
 import { expect, it, onTestFinished, vi } from 'vitest';
 
@@ -9,7 +9,7 @@ import { startServerProcess } from '../../../dev/scripts/serverProcess';
 import { readServerConfig } from '../config';
 import { migrateDatabase } from '../database/migrateDatabase';
 
-const ENTRY_PATH = fileURLToPath(new URL('../main.ts', import.meta.url));
+const ENTRY_PATH = path.join(__dirname, '../main.ts');
 
 it('exits with an error that names each missing setting', async () => {
   await expect(

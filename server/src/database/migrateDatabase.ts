@@ -1,8 +1,8 @@
-import { fileURLToPath, URL } from 'node:url';
+import path from 'node:path';
 
 import { runner } from 'node-pg-migrate';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /**
