@@ -60,6 +60,8 @@ export function LeafletMapRenderer({ scene, onMarkerPress }: MapRendererProps): 
     const map = L.map(container, {
       attributionControl: false,
       zoomControl: false,
+      // Leaflet throws if the map is removed during a zoom animation.
+      zoomAnimation: false,
       zoomSnap: 0.25,
       maxZoom: MAX_ZOOM,
     });

@@ -10,7 +10,7 @@ import { SimulatorContext, useClockText, useDeviceState } from '../../simulator/
 
 const SCREEN_WIDTH = 390;
 const SCREEN_HEIGHT = 844;
-const SCREEN_RADIUS = 40;
+const SCREEN_RADIUS = 28;
 const BEZEL_WIDTH = 10;
 const BEZEL_COLOR = '#030305';
 
@@ -32,16 +32,6 @@ function StatusBarContent(): ReactElement {
   );
 }
 
-function HomeIndicator(): ReactElement {
-  const styles = useThemedStyles(themedStyles);
-  const isScreenLocked = useDeviceState((state) => state.isScreenLocked);
-  return (
-    <View style={[styles.homeArea, isScreenLocked && styles.lockedHomeArea]}>
-      <View style={styles.homeIndicator} />
-    </View>
-  );
-}
-
 /** A phone whose screen is an iframe, so that modals and window dimensions belong to the phone. */
 export function DeviceFrame(): ReactElement {
   const styles = useThemedStyles(themedStyles);
@@ -58,7 +48,6 @@ export function DeviceFrame(): ReactElement {
           src={EMBEDDED_APP_URL}
           style={{ flex: 1, minHeight: 0, border: 0 }}
         />
-        {isAppRunning && <HomeIndicator />}
       </View>
     </View>
   );
@@ -86,7 +75,7 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: SPACING.xs,
     paddingTop: SPACING.sm,
-    paddingHorizontal: SPACING.section,
+    paddingHorizontal: SPACING.xxl,
     backgroundColor: colors.headerBackground,
   },
   time: { flex: 1 },
@@ -100,13 +89,5 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.headerButtonBackground,
     backgroundColor: BEZEL_COLOR,
-  },
-  homeArea: { alignItems: 'center', paddingVertical: 7, backgroundColor: colors.surfaceBackground },
-  lockedHomeArea: { backgroundColor: colors.actionGradientEnd },
-  homeIndicator: {
-    width: 120,
-    height: 4,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.controlBorder,
   },
 }));

@@ -1,4 +1,4 @@
-import type { Beacon } from '@yamabiko/schema';
+import { type Beacon, DEFAULT_TRIGGER_RSSI } from '@yamabiko/schema';
 import { type ReactElement, useState } from 'react';
 
 import { AppText, Button } from '@/components/ui';
@@ -22,24 +22,35 @@ const RESULT_TEXTS: Record<ReceptionResult, string> = {
   notScanning: 'Not received: the app scans only during a walk.',
 };
 
-function BeaconControls({ beacons }: { beacons: readonly Beacon[] }): ReactElement {
+interface BeaconControlsProps {
+  beacons: readonly Beacon[];
+  /** Shown when `beacons` is empty. */
+  emptyCaption: string;
+}
+
+function BeaconControls({ beacons, emptyCaption }: BeaconControlsProps): ReactElement {
   const { beaconScanner } = useSimulator().adapters;
   const { messages, language } = useAppSnapshot();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [rssi, setRssi] = useState(DEFAULT_RSSI);
   const [result, setResult] = useState<ReceptionResult | null>(null);
   const beaconIndex = Math.min(selectedIndex, beacons.length - 1);
-  const beacon = beacons[beaconIndex];
-  const message = messages.find(({ id }) => id === beacon.messageId);
+  const beacon = beacons.at(beaconIndex);
+  const triggerRssi = beacon?.triggerRssi ?? DEFAULT_TRIGGER_RSSI;
+  const message = messages.find(({ id }) => id === beacon?.messageId);
   return (
     <>
       <Stepper
-        title={message ? localizeField(message, 'title', language) : beacon.id}
-        caption={`${beaconIndex + 1} of ${beacons.length} · major ${beacon.major}, minor ${beacon.minor}`}
+        title={message ? localizeField(message, 'title', language) : 'No beacons'}
+        caption={
+          beacon
+            ? `${beaconIndex + 1} of ${beacons.length} · major ${beacon.major}, minor ${beacon.minor}`
+            : emptyCaption
+        }
         decrement={{
           icon: 'chevron-back',
           accessibilityLabel: 'Previous beacon',
-          isDisabled: beaconIndex === 0,
+          isDisabled: beaconIndex <= 0,
           onPress: () => setSelectedIndex(beaconIndex - 1),
         }}
         increment={{
@@ -51,7 +62,7 @@ function BeaconControls({ beacons }: { beacons: readonly Beacon[] }): ReactEleme
       />
       <Stepper
         title={`RSSI ${rssi} dBm`}
-        caption={`${rssi >= beacon.triggerRssi ? 'Reaches' : 'Below'} the trigger of ${beacon.triggerRssi}`}
+        caption={`${rssi >= triggerRssi ? 'Reaches' : 'Below'} the trigger of ${triggerRssi}`}
         decrement={{
           icon: 'remove',
           accessibilityLabel: 'Weaker signal',
@@ -69,7 +80,8 @@ function BeaconControls({ beacons }: { beacons: readonly Beacon[] }): ReactEleme
         isCompact
         variant="outlined"
         label="Emit beacon"
-        onPress={() => setResult(beaconScanner.emitAdvertisement({ ...beacon, rssi }))}
+        isDisabled={!beacon}
+        onPress={() => beacon && setResult(beaconScanner.emitAdvertisement({ ...beacon, rssi }))}
       />
       {result && (
         <AppText
@@ -89,15 +101,11 @@ export function BeaconCard(): ReactElement {
   const beacons = useAppSnapshot().beacons.filter(({ areaId }) => areaId === area?.id);
   return (
     <PanelCard title="Beacons" icon="radio" iconColor="accentText">
-      {beacons.length > 0 ? (
-        <BeaconControls key={area?.id} beacons={beacons} />
-      ) : (
-        <AppText variant="detail" color="secondaryText">
-          {area
-            ? 'This area has no beacons. Open another map.'
-            : 'Beacons arrive with the content.'}
-        </AppText>
-      )}
+      <BeaconControls
+        key={area?.id}
+        beacons={beacons}
+        emptyCaption={area ? 'Open another area’s map' : 'They come with the content'}
+      />
     </PanelCard>
   );
 }

@@ -67,7 +67,6 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     flexGrow: 1,
     flexBasis: '30%',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.xs,

@@ -25,7 +25,7 @@ export function WalkCard({ onReplayStart }: { onReplayStart?(): void }): ReactEl
         steps={[
           {
             title: 'Get the content',
-            instruction: 'Go through the welcome, then tap Download on Home.',
+            instruction: 'In the app, tap Download on Home.',
             isDone: area !== undefined,
           },
           {
@@ -35,7 +35,7 @@ export function WalkCard({ onReplayStart }: { onReplayStart?(): void }): ReactEl
           },
           {
             title: 'Pass a beacon',
-            instruction: 'Walk the route, then tap the notification that appears.',
+            instruction: 'Walk the route and tap a notification.',
             isDone: isWalkStarted && hasOpenedNotification,
           },
         ]}
