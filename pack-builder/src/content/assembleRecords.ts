@@ -33,7 +33,7 @@ export function assembleRecords(tables: ContentTables, converted: ConvertedFiles
     },
     areas: tables.areas.map(({ values }, index) => ({
       ...values,
-      ...(converted.routes[index] ?? PLACEHOLDER_ROUTE),
+      ...(converted.routes[index]?.fields ?? PLACEHOLDER_ROUTE),
       hasBeacons: tables.beacons.some((beacon) => beacon.values.areaId === values.id),
       sortOrder: values.sortOrder ?? index + 1,
     })),

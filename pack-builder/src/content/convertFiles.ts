@@ -7,12 +7,12 @@ import pLimit from 'p-limit';
 import { createRecordingConverter } from '../audio';
 import type { CallFields } from '../audio';
 import { convertWithCache } from '../media';
-import type { ConvertedMedia } from '../media';
+import type { ConvertedMedia, MediaConverter } from '../media';
 import { photoConverter } from '../photos';
 import type { PhotoFields } from '../photos';
 import { InvalidFileError } from '../problems';
 import type { ProblemCollector } from '../problems';
-import { convertRoute } from '../routes';
+import { routeConverter } from '../routes';
 import { locateCell } from '../tables';
 import type { ContentTables, TableRow } from '../tables';
 import { readContentFile } from './readContentFile';
@@ -31,7 +31,7 @@ export interface ConversionOptions {
 
 /** Results by row index. An entry is undefined where an error has been reported. */
 export interface ConvertedFiles {
-  routes: (RouteFields | undefined)[];
+  routes: (ConvertedMedia<RouteFields> | undefined)[];
   photos: (ConvertedMedia<PhotoFields> | undefined)[];
   calls: (ConvertedMedia<CallFields> | undefined)[];
 }
@@ -47,15 +47,16 @@ export async function convertFiles(
   const totalCount = tables.areas.length + tables.photos.length + tables.calls.length;
   let completedCount = 0;
 
-  function convertColumn<Result>(
+  function convertColumn<Fields>(
     rows: TableRow[],
     column: string,
-    convert: (sourceBytes: Uint8Array) => Result | Promise<Result>,
-  ): Promise<(Result | undefined)[]> {
-    async function convertRow(row: TableRow): Promise<Result | undefined> {
+    converter: MediaConverter<Fields>,
+  ): Promise<(ConvertedMedia<Fields> | undefined)[]> {
+    async function convertRow(row: TableRow): Promise<ConvertedMedia<Fields> | undefined> {
       try {
         if (row.invalidColumns.includes(column)) return undefined;
-        return await convert(await readContentFile(contentDirectory, row.cells[column]));
+        const sourceBytes = await readContentFile(contentDirectory, row.cells[column]);
+        return await convertWithCache(cacheDirectory, converter, sourceBytes);
       } catch (error) {
         if (!(error instanceof InvalidFileError)) throw error;
         problems.addError(locateCell(row, column), error.expectation);
@@ -72,13 +73,9 @@ export async function convertFiles(
   const recordingConverter = createRecordingConverter();
   try {
     const [calls, photos, routes] = await Promise.all([
-      convertColumn(tables.calls, 'filePath', (bytes) =>
-        convertWithCache(cacheDirectory, recordingConverter, bytes),
-      ),
-      convertColumn(tables.photos, 'filePath', (bytes) =>
-        convertWithCache(cacheDirectory, photoConverter, bytes),
-      ),
-      convertColumn(tables.areas, 'routeFilePath', convertRoute),
+      convertColumn(tables.calls, 'filePath', recordingConverter),
+      convertColumn(tables.photos, 'filePath', photoConverter),
+      convertColumn(tables.areas, 'routeFilePath', routeConverter),
     ]);
     return { routes, photos, calls };
   } finally {

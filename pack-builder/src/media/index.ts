@@ -1,4 +1,4 @@
-/** What the photo and audio converters share. */
+/** What the photo, audio and route converters share. */
 export { buildMediaPath } from './mediaConverter';
 export type { ConvertedMedia, MediaConverter } from './mediaConverter';
 export { convertWithCache } from './mediaCache';

@@ -2,7 +2,7 @@ import { computeSha256 } from '../hashing';
 import type { PackFiles } from '../publishing';
 
 export interface ConvertedMedia<Fields> {
-  /** Merged into the photo's or call's pack record. */
+  /** Merged into the photo's, call's or area's pack record. */
   fields: Fields;
   files: PackFiles;
 }

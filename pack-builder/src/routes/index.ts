@@ -1,1 +1,1 @@
-export { convertRoute } from './convertRoute';
+export { routeConverter } from './routeConverter';

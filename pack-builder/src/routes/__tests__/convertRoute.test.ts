@@ -1,7 +1,7 @@
 import { parseRouteVertices } from '@yamabiko/schema';
 import { expect, test } from 'vitest';
 
-import { convertRoute } from '..';
+import { convertRoute } from '../convertRoute';
 
 const PLANNED_ROUTE = '<rte><rtept lat="10" lon="138"/><rtept lat="11" lon="138"/></rte>';
 

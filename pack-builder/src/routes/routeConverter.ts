@@ -1,0 +1,12 @@
+import type { RouteFields } from '@yamabiko/schema';
+
+import type { MediaConverter } from '../media';
+import { convertRoute } from './convertRoute';
+
+/** Increment `revision` when a code change alters the output. */
+const ROUTE_SETTINGS = { revision: 1 };
+
+export const routeConverter: MediaConverter<RouteFields> = {
+  cacheKey: JSON.stringify({ route: ROUTE_SETTINGS }),
+  convert: async (sourceBytes) => ({ fields: convertRoute(sourceBytes), files: new Map() }),
+};
