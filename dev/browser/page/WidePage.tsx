@@ -46,7 +46,7 @@ export function WidePage(): ReactElement {
                     Yamabiko simulator
                   </AppText>
                   <AppText variant="detail" color="secondaryText">
-                    The real app, on a phone whose surroundings you control.
+                    The real app on a simulated phone.
                   </AppText>
                 </View>
                 <ResetControl />
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   panelColumn: { flexBasis: 0, maxWidth: MAX_PANEL_WIDTH },
   panelContent: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xl },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
-  headerText: { flexGrow: 1, flexBasis: 220 },
+  headerText: { flexGrow: 1, flexBasis: 280 },
 });

@@ -1,5 +1,5 @@
 import { type Beacon, DEFAULT_TRIGGER_RSSI } from '@yamabiko/schema';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { AppText, Button } from '@/components/ui';
 import { localizeField } from '@/i18n';
@@ -13,6 +13,7 @@ const DEFAULT_RSSI = -60;
 const MIN_RSSI = -100;
 const MAX_RSSI = -30;
 const RSSI_STEP = 5;
+const RESULT_DURATION_MS = 6000;
 
 const RESULT_TEXTS: Record<ReceptionResult, string> = {
   received: 'The app received it. A beacon notifies once per cooldown.',
@@ -38,6 +39,13 @@ function BeaconControls({ beacons, emptyCaption }: BeaconControlsProps): ReactEl
   const beacon = beacons.at(beaconIndex);
   const triggerRssi = beacon?.triggerRssi ?? DEFAULT_TRIGGER_RSSI;
   const message = messages.find(({ id }) => id === beacon?.messageId);
+
+  useEffect(() => {
+    if (!result) return;
+    const timerId = setTimeout(() => setResult(null), RESULT_DURATION_MS);
+    return () => clearTimeout(timerId);
+  }, [result]);
+
   return (
     <>
       <Stepper
