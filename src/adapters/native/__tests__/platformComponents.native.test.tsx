@@ -1,0 +1,78 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Image, Modal, Platform, Text } from 'react-native';
+import PagerView from 'react-native-pager-view';
+
+import { AppServicesContext } from '@/context';
+import { createPreferencesService } from '@/preferences';
+
+import { DatePicker } from '../components/DatePicker';
+import { PhotoPager } from '../components/PhotoPager';
+import { PhotoViewer } from '../components/PhotoViewer';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+test('the date picker reads and writes local calendar dates', async () => {
+  const onChange = jest.fn();
+  const preferences = createPreferencesService({
+    appLifecycle: { subscribe() {} },
+    localeProvider: { getLanguageCode: () => 'en' },
+  });
+  render(
+    <AppServicesContext value={{ preferences }}>
+      <DatePicker value="2026-05-03" onChange={onChange} accessibilityLabel="Date" />
+    </AppServicesContext>,
+  );
+  const field = await screen.findByLabelText(/^Date/);
+  if (Platform.OS === 'android') fireEvent.press(field);
+  const pickerProps =
+    Platform.OS === 'android' ? DateTimePickerAndroid.open.mock.lastCall[0] : field.props;
+  pickerProps.onValueChange({}, new Date(2026, 4, 1, 0, 30));
+  pickerProps.onValueChange({}, new Date(2026, 4, 1, 23, 30));
+
+  expect(pickerProps.value).toEqual(new Date(2026, 4, 3));
+  expect(onChange.mock.calls.flat()).toEqual(['2026-05-01', '2026-05-01']);
+});
+
+test('the pager reports swipes and follows only external index changes', () => {
+  const onPageIndexChange = jest.fn();
+  const createPager = (pageIndex) => (
+    <PhotoPager pageIndex={pageIndex} onPageIndexChange={onPageIndexChange}>
+      <Text>First</Text>
+      <Text>Second</Text>
+    </PhotoPager>
+  );
+  render(createPager(0));
+  const pager = screen.UNSAFE_getByType(PagerView);
+  const setPage = jest.spyOn(pager.instance, 'setPage').mockImplementation(() => {});
+  pager.props.onPageSelected({ nativeEvent: { position: 1 } });
+  screen.rerender(createPager(1));
+  screen.rerender(createPager(0));
+
+  expect(onPageIndexChange.mock.calls).toEqual([[1]]);
+  expect(setPage.mock.calls).toEqual([[0]]);
+});
+
+test('the viewer opens at the initial photo and closes with the system back action', async () => {
+  jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation(() => {});
+  jest.useFakeTimers();
+  const onClose = jest.fn();
+  render(
+    <PhotoViewer
+      uris={['file:///a.jpg', 'file:///b.jpg']}
+      initialIndex={1}
+      onClose={onClose}
+      renderHeader={(index) => <Text>Header {index}</Text>}
+      renderFooter={(index) => <Text>Footer {index}</Text>}
+    />,
+  );
+  expect(screen.getByText('Header 1')).toBeOnTheScreen();
+  expect(screen.getByText('Footer 1')).toBeOnTheScreen();
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  expect(onClose).toHaveBeenCalledTimes(1);
+  jest.useRealTimers();
+});

@@ -1,0 +1,37 @@
+import { type ReactElement, useCallback, useMemo } from 'react';
+import ImageViewing from 'react-native-image-viewing';
+
+import type { PhotoViewerProps } from '../../photoComponents';
+
+interface OverlayProps {
+  imageIndex: number;
+}
+
+export function PhotoViewer({
+  uris,
+  initialIndex,
+  onClose,
+  renderHeader,
+  renderFooter,
+}: PhotoViewerProps): ReactElement {
+  const images = useMemo(() => uris.map((uri) => ({ uri })), [uris]);
+  const Header = useCallback(
+    ({ imageIndex }: OverlayProps) => renderHeader(imageIndex),
+    [renderHeader],
+  );
+  const Footer = useCallback(
+    ({ imageIndex }: OverlayProps) => renderFooter(imageIndex),
+    [renderFooter],
+  );
+  return (
+    <ImageViewing
+      visible
+      images={images}
+      imageIndex={initialIndex}
+      keyExtractor={(_image, index) => String(index)}
+      onRequestClose={onClose}
+      HeaderComponent={Header}
+      FooterComponent={Footer}
+    />
+  );
+}
