@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { generateCalls } from './calls/generateCalls';
 import { refreshDirectory } from './refreshDirectory';
 import { GENERATOR_DIRECTORY, SAMPLE_CONTENT_DIRECTORY } from './samplePaths';
+import { generateTiles } from './tiles/generateTiles';
 
 function resolveSourceDirectories(...names: string[]): string[] {
   return names.map((name) => join(GENERATOR_DIRECTORY, name));
@@ -16,6 +17,14 @@ export async function generateSampleMedia(onProgress?: (message: string) => void
     generateFiles(stagingDirectory) {
       onProgress?.('Synthesizing bird calls');
       return generateCalls(stagingDirectory);
+    },
+  });
+  await refreshDirectory({
+    outputDirectory: join(SAMPLE_CONTENT_DIRECTORY, 'tiles'),
+    sourceDirectories: resolveSourceDirectories('tiles', 'terrain', 'routes', 'math'),
+    generateFiles(stagingDirectory) {
+      onProgress?.('Rendering map tiles');
+      return generateTiles(stagingDirectory);
     },
   });
 }
