@@ -11,6 +11,7 @@ import { createLocationService, type LocationService } from '@/features/location
 import { createNotificationService, type NotificationService } from '@/features/notifications';
 import { createPermissionService, type PermissionService } from '@/features/permissions';
 import { createSightingService, type SightingService } from '@/features/sightings';
+import { createSurveyService, type SurveyService } from '@/features/survey';
 import { createWalkService, type WalkService } from '@/features/walk';
 import { createPreferencesService, type PreferencesService } from '@/preferences';
 
@@ -25,6 +26,7 @@ export interface AppServices extends Pick<
   notifications: NotificationService;
   walks: WalkService;
   callPlayer: CallPlayerService;
+  survey: SurveyService;
   guidance: GuidanceService;
   sightings: SightingService;
   /** Loads stored state once. After a rejection, the next call resumes at the step that failed. */
@@ -78,6 +80,7 @@ export function createAppServices(adapters: AppAdapters): AppServices {
     ...deviceLayer,
     walks: registerService(createWalkService(deviceLayer)),
     callPlayer: createCallPlayerService(deviceLayer),
+    survey: registerService(createSurveyService(deviceLayer)),
   };
   return {
     ...activityLayer,

@@ -7,9 +7,10 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { NotificationDetailScreen } from '@/features/beacons/ui';
+import { BeaconCheckScreen, NotificationDetailScreen } from '@/features/beacons/ui';
 import { useNotificationNavigation } from '@/features/notifications/ui';
 import { SettingsScreen } from '@/features/settings/ui';
+import { SightingFormScreen } from '@/features/sightings/ui';
 import { SpeciesDetailScreen } from '@/features/species-detail/ui';
 import { QuestionnaireScreen } from '@/features/survey/ui';
 import { type DesignTokens, useDesignTokens } from '@/theme';
@@ -55,6 +56,12 @@ export function RootNavigator(): ReactElement {
         <RootStack.Screen name="NotificationDetail" component={NotificationDetailScreen} />
         <RootStack.Screen name="Questionnaire" component={QuestionnaireScreen} />
         <RootStack.Screen name="Settings" component={SettingsScreen} />
+        <RootStack.Screen name="BeaconCheck" component={BeaconCheckScreen} />
+        <RootStack.Screen
+          name="SightingForm"
+          component={SightingFormScreen}
+          options={{ presentation: 'containedTransparentModal', animation: 'fade' }}
+        />
       </RootStack.Navigator>
     </NavigationContainer>
   );

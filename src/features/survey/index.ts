@@ -1,0 +1,2 @@
+export { createSurveyService } from './services/surveyService';
+export type { SurveyService } from './services/surveyService';
