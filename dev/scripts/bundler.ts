@@ -2,8 +2,12 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { setTimeout } from 'node:timers/promises';
 
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expoCli';
-import { PROJECT_DIRECTORY } from './projectPaths';
+import {
+  BROWSER_ENTRY_DIRECTORY,
+  EXPO_CLI_PATH,
+  EXPO_ENVIRONMENT,
+  PHONE_ENTRY_DIRECTORY,
+} from './expoCli';
 
 const POLL_INTERVAL_MS = 250;
 
@@ -15,9 +19,7 @@ interface BundlerOptions {
 }
 
 export function startBundler({ isPhone, hostname, port, serverUrl }: BundlerOptions): ChildProcess {
-  const targetArguments = isPhone
-    ? ['dev/phone', '--dev-client', '--lan']
-    : ['dev', '--web', '--localhost'];
+  const targetArguments = isPhone ? ['--dev-client', '--lan'] : ['--web', '--localhost'];
   const targetEnvironment = isPhone
     ? { REACT_NATIVE_PACKAGER_HOSTNAME: hostname }
     : { BROWSER: 'none', EXPO_UNSTABLE_HEADLESS: '1' };
@@ -25,7 +27,7 @@ export function startBundler({ isPhone, hostname, port, serverUrl }: BundlerOpti
     process.execPath,
     [EXPO_CLI_PATH, 'start', ...targetArguments, '--port', String(port)],
     {
-      cwd: PROJECT_DIRECTORY,
+      cwd: isPhone ? PHONE_ENTRY_DIRECTORY : BROWSER_ENTRY_DIRECTORY,
       env: {
         ...process.env,
         ...EXPO_ENVIRONMENT,

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { computeFingerprint } from './computeFingerprint';
 import { runWithFileLock } from './runWithFileLock';
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../expoCli';
+import { BROWSER_ENTRY_DIRECTORY, EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../expoCli';
 import { CACHE_DIRECTORY } from '../projectPaths';
 import { runNodeProcess } from '../runNodeProcess';
 
@@ -28,6 +28,13 @@ const EXCLUDED_PATHS = [
   'dev/sample-content',
   'dev/scripts',
 ];
+const EXPORT_ENVIRONMENT = {
+  ...EXPO_ENVIRONMENT,
+  EXPO_NO_DOTENV: '1',
+  // Without a server URL, the app uses the origin of its page.
+  EXPO_PUBLIC_SERVER_URL: undefined,
+  NODE_ENV: 'production',
+};
 /** A run in progress may still be serving an earlier export. */
 const RETENTION_MS = 60 * 60 * 1000;
 
@@ -48,15 +55,14 @@ export async function prepareWebExport(): Promise<string> {
   await runWithFileLock(`${EXPORTS_DIRECTORY}.lock`, async () => {
     if (!existsSync(exportDirectory)) {
       const stagingDirectory = path.join(EXPORTS_DIRECTORY, 'staging');
+      console.log('Exporting the dev entry. The first export takes about a minute.');
       await runNodeProcess(
         'The web export',
-        [EXPO_CLI_PATH, 'export', '--platform', 'web', '--output-dir', stagingDirectory, 'dev'],
-        // Without a server URL, the app uses the origin of its page.
+        [EXPO_CLI_PATH, 'export', '--platform', 'web', '--output-dir', stagingDirectory],
         {
-          ...EXPO_ENVIRONMENT,
-          EXPO_NO_DOTENV: '1',
-          EXPO_PUBLIC_SERVER_URL: undefined,
-          NODE_ENV: 'production',
+          environment: EXPORT_ENVIRONMENT,
+          isQuiet: true,
+          workingDirectory: BROWSER_ENTRY_DIRECTORY,
         },
       );
       await rename(stagingDirectory, exportDirectory);

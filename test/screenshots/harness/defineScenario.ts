@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+
+import {
+  COLOR_SCHEMES,
+  LANGUAGES,
+  LOCALES,
+  VIEWPORT_NAMES,
+  VIEWPORT_SIZES,
+  type StateVariant,
+} from './matrix';
+import { screenshotInspector, type StateInspector } from './stateInspector';
+import { waitForStablePage } from './waitForStablePage';
+import { test as appTest, type AppFixtures } from '../../browser/fixtures';
+
+const HIDDEN_HANDLE_STYLE = '[data-testid="simulator-handle"] { display: none !important; }';
+
+export interface ScenarioContext extends AppFixtures {
+  page: Page;
+  language: StateVariant['language'];
+  /** Returns the value for the scenario's language. */
+  selectText<Text>(english: Text, japanese: Text): Text;
+  /** Captures the page in every colour scheme and viewport, then restores the phone viewport. */
+  captureState(stateName: string): Promise<void>;
+}
+
+export const test = appTest.extend<{ stateInspector: StateInspector }>({
+  stateInspector: [screenshotInspector, { option: true }],
+});
+
+async function inspectVariants(
+  page: Page,
+  inspector: StateInspector,
+  state: Pick<StateVariant, 'scenarioName' | 'stateName' | 'language'>,
+): Promise<void> {
+  const styleElement = await page.addStyleTag({ content: HIDDEN_HANDLE_STYLE });
+  for (const viewportName of VIEWPORT_NAMES) {
+    await page.setViewportSize(VIEWPORT_SIZES[viewportName]);
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      await waitForStablePage(page);
+      await inspector.inspectState(page, { ...state, colorScheme, viewportName });
+    }
+  }
+  await page.setViewportSize(VIEWPORT_SIZES.phone);
+  await page.emulateMedia({ colorScheme: 'light' });
+  await styleElement.evaluate((element) => element.parentNode?.removeChild(element));
+  await waitForStablePage(page);
+}
+
+/** Declares one test per language. `runScenario` opens the app and calls `captureState`. */
+export function defineScenario(
+  scenarioName: string,
+  runScenario: (context: ScenarioContext) => Promise<void>,
+): void {
+  for (const language of LANGUAGES) {
+    test.describe(language, () => {
+      test.use({ locale: LOCALES[language] });
+      test(scenarioName, ({ page, server, simulator, errorMonitor, stateInspector }) =>
+        runScenario({
+          page,
+          server,
+          simulator,
+          errorMonitor,
+          language,
+          selectText: (english, japanese) => (language === 'ja' ? japanese : english),
+          captureState: (stateName) =>
+            test.step(stateName, () =>
+              inspectVariants(page, stateInspector, { scenarioName, stateName, language }),
+            ),
+        }),
+      );
+    });
+  }
+}

@@ -1,0 +1,30 @@
+import { defineScenario, expect } from './harness';
+
+defineScenario('home', async ({ page, server, simulator, selectText, captureState }) => {
+  const getButton = (english: string, japanese: string) =>
+    page.getByRole('button', { name: selectText(english, japanese), exact: true });
+
+  await page.goto('/');
+  await expect(getButton('Download', 'ダウンロード')).toBeVisible();
+  await captureState('no-content');
+
+  // A handler that never answers keeps the download in progress.
+  await page.route('**/pack/**/*.zip', () => undefined);
+  await getButton('Download', 'ダウンロード').click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureState('downloading');
+
+  await simulator.setNetworkState('offline');
+  await expect(getButton('Retry', '再試行')).toBeVisible();
+  await captureState('download-failed');
+
+  await page.unrouteAll();
+  await simulator.setNetworkState('online');
+  await simulator.completeSetup();
+  await captureState('ready');
+
+  await server.publishPack();
+  await page.reload();
+  await expect(getButton('Update', '更新')).toBeVisible();
+  await captureState('update-available');
+});
