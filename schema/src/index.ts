@@ -25,6 +25,8 @@ export { findReferenceProblems, formatReferenceProblem } from './references';
 export type { ReferenceProblem } from './references';
 export { buildSearchFields, normalizeSearchText, romanizeReading } from './searchKeys';
 export type { Species, SpeciesKind } from './species';
+export { CSV_BYTE_ORDER_MARK, formatCsvRows } from './spreadsheetCsv';
+export type { CsvCell } from './spreadsheetCsv';
 export type { SurveyItem } from './surveyItem';
 export {
   MAX_RATING,
