@@ -1,6 +1,4 @@
 /** `npm run server`: migrates the database, then serves until SIGINT or SIGTERM. */
-import { setTimeout } from 'node:timers';
-
 import type { FastifyInstance } from 'fastify';
 
 import { readServerConfig } from './config';
@@ -14,8 +12,8 @@ const SHUTDOWN_TIMEOUT_MS = 8000;
 /** Lets requests in progress finish, and closes the connections that outlast the timeout. */
 async function stopServer(server: FastifyInstance): Promise<void> {
   server.log.info('Server stopping');
-  setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
-  await server.close();
+  const timer = setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await server.close().finally(() => clearTimeout(timer));
 }
 
 async function startServer(): Promise<void> {
