@@ -20,7 +20,8 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  Onboarding: undefined;
+  /** Without parameters, the welcome. */
+  Onboarding: { permissionIndex: number } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** `listedSpeciesIds` is the list that Previous and Next step through. */
   SpeciesDetail: { speciesId: string; listedSpeciesIds?: readonly string[] };

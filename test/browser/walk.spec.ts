@@ -1,4 +1,4 @@
-import { expect, findBirdGuidance, startAudioMonitor, test } from './fixtures';
+import { expect, findBirdGuidance, finishOnboarding, startAudioMonitor, test } from './fixtures';
 
 test.use({ packSource: process.env.CONTENT_DIRECTORY ? 'contentDirectory' : 'sample' });
 
@@ -15,6 +15,7 @@ test('a walk leads from the pack download, through a beacon notification, to a b
 
   await test.step('download the pack', async () => {
     await page.goto('/');
+    await finishOnboarding(page);
     await getButton('Download').click();
     const birdCount = content.species.filter(({ kind }) => kind === 'bird').length;
     await expect(getButton(`Birds, ${birdCount} species`)).toBeVisible({ timeout: 60_000 });

@@ -9,10 +9,12 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { BeaconCheckScreen, NotificationDetailScreen } from '@/features/beacons/ui';
 import { useNotificationNavigation } from '@/features/notifications/ui';
+import { OnboardingScreen } from '@/features/onboarding/ui';
 import { SettingsScreen } from '@/features/settings/ui';
 import { SightingFormScreen } from '@/features/sightings/ui';
 import { SpeciesDetailScreen } from '@/features/species-detail/ui';
 import { QuestionnaireScreen } from '@/features/survey/ui';
+import { usePreference } from '@/preferences';
 import { type DesignTokens, useDesignTokens } from '@/theme';
 
 import { TabNavigator } from './TabNavigator';
@@ -42,7 +44,8 @@ export function RootNavigator(): ReactElement {
   const screenOptions = useStackScreenOptions();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
-  useNotificationNavigation(isReady ? navigationRef : null);
+  const hasCompletedOnboarding = usePreference('hasCompletedOnboarding');
+  useNotificationNavigation(isReady && hasCompletedOnboarding ? navigationRef : null);
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -51,17 +54,27 @@ export function RootNavigator(): ReactElement {
       onReady={() => setIsReady(true)}
     >
       <RootStack.Navigator screenOptions={screenOptions}>
-        <RootStack.Screen name="Tabs" component={TabNavigator} />
-        <RootStack.Screen name="SpeciesDetail" component={SpeciesDetailScreen} />
-        <RootStack.Screen name="NotificationDetail" component={NotificationDetailScreen} />
-        <RootStack.Screen name="Questionnaire" component={QuestionnaireScreen} />
-        <RootStack.Screen name="Settings" component={SettingsScreen} />
-        <RootStack.Screen name="BeaconCheck" component={BeaconCheckScreen} />
-        <RootStack.Screen
-          name="SightingForm"
-          component={SightingFormScreen}
-          options={{ presentation: 'containedTransparentModal', animation: 'fade' }}
-        />
+        {hasCompletedOnboarding ? (
+          <>
+            <RootStack.Screen name="Tabs" component={TabNavigator} />
+            <RootStack.Screen name="SpeciesDetail" component={SpeciesDetailScreen} />
+            <RootStack.Screen name="NotificationDetail" component={NotificationDetailScreen} />
+            <RootStack.Screen name="Questionnaire" component={QuestionnaireScreen} />
+            <RootStack.Screen name="Settings" component={SettingsScreen} />
+            <RootStack.Screen name="BeaconCheck" component={BeaconCheckScreen} />
+            <RootStack.Screen
+              name="SightingForm"
+              component={SightingFormScreen}
+              options={{ presentation: 'containedTransparentModal', animation: 'fade' }}
+            />
+          </>
+        ) : (
+          <RootStack.Screen
+            name="Onboarding"
+            component={OnboardingScreen}
+            getId={({ params }) => String(params?.permissionIndex ?? 'welcome')}
+          />
+        )}
       </RootStack.Navigator>
     </NavigationContainer>
   );
