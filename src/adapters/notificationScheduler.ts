@@ -11,7 +11,10 @@ export interface LocalNotification {
 export interface NotificationScheduler {
   /** Creates or renames the Android channel. `channelName` is shown in the system settings. */
   configureChannel(channelName: string): Promise<void>;
+  /** Rejects when the user has blocked the Android channel. */
   presentNotification(notification: LocalNotification): Promise<void>;
+  /** The notifications that the system still shows, including those of an earlier process. */
+  listPresentedIds(): Promise<string[]>;
   /** Reports each tap once, including the tap that launched the process. */
   subscribeToTaps(listener: (data: LocalNotification['data']) => void): Unsubscribe;
 }

@@ -20,7 +20,11 @@ export class FakeLocationProvider implements LocationProvider {
   hasServicesEnabled = async () => this.areServicesEnabled;
   watchPosition: LocationProvider['watchPosition'] = async (onFix) =>
     this.watchers.addListener(onFix);
-  startBackgroundUpdates = async () => void (this.isUpdatingInBackground = true);
+  startBackgroundUpdates = async () => {
+    if (this.appLifecycle.getState() !== 'active')
+      throw new Error('startBackgroundUpdates was called while the app is in the background');
+    this.isUpdatingInBackground = true;
+  };
   stopBackgroundUpdates = async () => void (this.isUpdatingInBackground = false);
   setBackgroundFixHandler: LocationProvider['setBackgroundFixHandler'] = (handler) =>
     void (this.backgroundFixHandler = handler);

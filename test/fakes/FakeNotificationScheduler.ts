@@ -5,12 +5,15 @@ import { ListenerSet } from './ListenerSet';
 export class FakeNotificationScheduler implements NotificationScheduler {
   readonly presentedNotifications: LocalNotification[] = [];
   channelName: string | null = null;
+  private readonly tappedIds = new Set<string>();
   private launchTapData: LocalNotification['data'] | null = null;
   private readonly tapListeners = new ListenerSet<LocalNotification['data']>();
 
   configureChannel = async (channelName: string) => void (this.channelName = channelName);
   presentNotification = async (notification: LocalNotification) =>
     void this.presentedNotifications.push(notification);
+  listPresentedIds = async () =>
+    this.presentedNotifications.map(({ id }) => id).filter((id) => !this.tappedIds.has(id));
 
   subscribeToTaps = (listener: (data: LocalNotification['data']) => void) => {
     if (this.launchTapData) listener(this.launchTapData);
@@ -19,7 +22,8 @@ export class FakeNotificationScheduler implements NotificationScheduler {
   };
 
   /** With no process running, the tap is reported to the next launch. */
-  tapNotification({ data }: LocalNotification) {
+  tapNotification({ id, data }: LocalNotification) {
+    this.tappedIds.add(id);
     if (this.tapListeners.size > 0) this.tapListeners.emitValue(data);
     else this.launchTapData = data;
   }

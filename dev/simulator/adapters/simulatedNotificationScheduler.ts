@@ -29,6 +29,8 @@ export function createSimulatedNotificationScheduler(
         ],
       });
     },
+    listPresentedIds: async () =>
+      store.getState().notifications.flatMap(({ id, isOpened }) => (isOpened ? [] : [id])),
     subscribeToTaps(listener): Unsubscribe {
       emitter.on('tap', listener);
       return () => emitter.off('tap', listener);

@@ -1,8 +1,16 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import type { LocalNotification, NotificationScheduler } from '../notificationScheduler';
 
 const CHANNEL_ID = 'walk-guidance';
+
+/** Android discards a notification on a blocked channel while the permission remains granted. */
+async function assertChannelEnabled(): Promise<void> {
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  if (channel?.importance === Notifications.AndroidImportance.NONE)
+    throw new Error(`notification channel "${CHANNEL_ID}" is blocked`);
+}
 
 export function createExpoNotificationScheduler(): NotificationScheduler {
   // Without a handler a foreground notification is dropped, and Android shows no banner without sound.
@@ -24,12 +32,17 @@ export function createExpoNotificationScheduler(): NotificationScheduler {
       });
     },
     async presentNotification({ id, title, body, data }) {
+      if (Platform.OS === 'android') await assertChannelEnabled();
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, data, sound: true },
         // A trigger with only a channel is immediate on both platforms.
         trigger: { channelId: CHANNEL_ID },
       });
+    },
+    async listPresentedIds() {
+      const notifications = await Notifications.getPresentedNotificationsAsync();
+      return notifications.map(({ request }) => request.identifier);
     },
     subscribeToTaps(listener) {
       let lastTapKey: string | null = null;

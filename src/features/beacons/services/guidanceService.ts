@@ -82,6 +82,7 @@ export function createGuidanceService(dependencies: GuidanceDependencies): Guida
     minor,
     rssi,
   }: BeaconAdvertisement): Promise<void> {
+    walks.enforceTimeLimit();
     const beacon = monitoredBeacons?.find(
       (candidate) =>
         candidate.major === major &&

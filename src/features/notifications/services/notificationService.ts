@@ -1,14 +1,14 @@
 /** Delivers a message as a system notification or an in-app banner, and records taps on either. */
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { AppAdapters } from '@/adapters';
 import type { PermissionService } from '@/features/permissions';
 import type { PreferencesService } from '@/preferences';
+import { reportError } from '@/utils';
 
+import { type NotificationTarget, parseNotificationTarget } from '../domain/notificationTarget';
 import { NOTIFICATION_STRINGS } from '../strings';
-
-export type NotificationTarget =
-  { screen: 'NotificationDetail'; deliveryId: string } | { screen: 'AreaMap'; areaId: string };
 
 export interface AppNotification {
   /** Unique for each delivery. */
@@ -16,9 +16,12 @@ export interface AppNotification {
   title: string;
   body: string;
   target: NotificationTarget;
+  /** Called once process death cannot lose it: the OS has accepted it, or its banner was closed. */
+  onDelivered?(): void;
 }
 
 interface NotificationState {
+  /** Oldest first. A banner stays until the user opens or dismisses it. */
   banners: readonly AppNotification[];
   /** Set by a tap, and cleared when the navigator has opened it. */
   pendingTarget: NotificationTarget | null;
@@ -27,7 +30,10 @@ interface NotificationState {
 export interface NotificationService {
   store: StoreApi<NotificationState>;
   initialize(): Promise<void>;
+  /** Never rejects: a notification that the OS does not accept becomes a banner. */
   deliverNotification(notification: AppNotification): Promise<void>;
+  /** Delivers a notification unless an earlier process has already presented it. Never rejects. */
+  redeliverNotification(notification: AppNotification): Promise<void>;
   dismissBanner(id: string): void;
   setPendingTarget(target: NotificationTarget | null): void;
 }
@@ -44,26 +50,60 @@ export function createNotificationService({
 }: NotificationDependencies): NotificationService {
   const store = createStore<NotificationState>(() => ({ banners: [], pendingTarget: null }));
 
+  function configureChannel(): Promise<void> {
+    return notificationScheduler
+      .configureChannel(NOTIFICATION_STRINGS[preferences.store.getState().language].channelName)
+      .catch((error: unknown) => reportError('configureChannel', error));
+  }
+
+  async function deliverNotification(notification: AppNotification): Promise<void> {
+    const { id, title, body, target } = notification;
+    if (permissions.store.getState().notifications.state === 'granted') {
+      try {
+        await notificationScheduler.presentNotification({ id, title, body, data: target });
+        return notification.onDelivered?.();
+      } catch (error) {
+        reportError('presentNotification', error);
+      }
+    }
+    store.setState(({ banners }) => ({ banners: [...banners, notification] }));
+  }
+
+  async function wasPresented({ id, target }: AppNotification): Promise<boolean> {
+    // The tap that launched this process has removed its notification from the OS's list.
+    if (shallow(store.getState().pendingTarget, target)) return true;
+    try {
+      return (await notificationScheduler.listPresentedIds()).includes(id);
+    } catch (error) {
+      reportError('listPresentedIds', error);
+      return false;
+    }
+  }
+
   notificationScheduler.subscribeToTaps((data) =>
-    store.setState({ pendingTarget: data as NotificationTarget }),
+    store.setState({ pendingTarget: parseNotificationTarget(data) }),
   );
 
   return {
     store,
-    initialize: () =>
-      notificationScheduler.configureChannel(
-        NOTIFICATION_STRINGS[preferences.store.getState().language].channelName,
-      ),
-    async deliverNotification(notification): Promise<void> {
-      const { target, ...content } = notification;
-      if (permissions.store.getState().notifications.state === 'granted') {
-        await notificationScheduler.presentNotification({ ...content, data: target });
-      } else {
-        store.setState(({ banners }) => ({ banners: [...banners, notification] }));
-      }
+    initialize(): Promise<void> {
+      preferences.store.subscribe(({ language }, previousPreferences) => {
+        if (language !== previousPreferences.language) void configureChannel();
+      });
+      return configureChannel();
     },
-    dismissBanner: (id) =>
-      store.setState(({ banners }) => ({ banners: banners.filter((banner) => banner.id !== id) })),
+    deliverNotification,
+    async redeliverNotification(notification): Promise<void> {
+      if (await wasPresented(notification)) notification.onDelivered?.();
+      else await deliverNotification(notification);
+    },
+    dismissBanner(id): void {
+      const { banners } = store.getState();
+      const dismissedBanner = banners.find((banner) => banner.id === id);
+      if (!dismissedBanner) return;
+      store.setState({ banners: banners.filter((banner) => banner !== dismissedBanner) });
+      dismissedBanner.onDelivered?.();
+    },
     setPendingTarget: (pendingTarget) => store.setState({ pendingTarget }),
   };
 }
