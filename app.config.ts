@@ -76,6 +76,7 @@ export default function createExpoConfig(): ExpoConfig {
       './plugins/withBeaconScanPermission',
       './plugins/withoutBackgroundFetch',
       './plugins/withoutPushEntitlement',
+      './plugins/withPackBackupExclusion',
       ['./plugins/withRequiredMapsApiKey', { apiKey: mapsApiKey }],
       [
         'expo-audio',

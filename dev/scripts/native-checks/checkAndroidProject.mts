@@ -76,4 +76,14 @@ export async function checkAndroidProject({ directory, android }: NativeProjects
   assert.match(await readResource('values/styles.xml'), /name="AppTheme" parent="[^"]*DayNight/);
   assert.match(await readResource('values/strings.xml'), /"app_name">Yamabiko</);
   assert.match(await readResource('values-b+ja/strings.xml'), /"app_name">"やまびこ"</);
+
+  const application = Manifest.getMainApplicationOrThrow(android.manifest).$;
+  for (const attribute of ['android:fullBackupContent', 'android:dataExtractionRules']) {
+    const resourceReference = application[attribute];
+    assert.ok(resourceReference, `the manifest has no ${attribute}`);
+    assert.match(
+      await readResource(`${resourceReference.slice(1)}.xml`),
+      /<exclude domain="file" path="packs"\/>/,
+    );
+  }
 }
