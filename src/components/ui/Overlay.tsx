@@ -1,6 +1,6 @@
 /** The parts that dialogs and sheets share. */
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -17,6 +17,8 @@ export interface OverlayProps {
   headerAction?: ReactNode;
   /** Stays visible beneath the scrolling content. */
   footer?: ReactNode;
+  /** Keeps the end of the content visible when the keyboard reduces the available height. */
+  isAnchoredToEnd?: boolean;
   children: ReactNode;
 }
 
@@ -62,9 +64,11 @@ export function OverlayContent({
   onClose,
   headerAction,
   footer,
+  isAnchoredToEnd = false,
   children,
 }: OverlayProps): ReactElement {
   const strings = useLocalizedStrings(COMMON_STRINGS);
+  const scrollViewRef = useRef<ScrollView>(null);
   return (
     <>
       <View style={styles.header}>
@@ -75,6 +79,8 @@ export function OverlayContent({
         <IconButton icon="close" accessibilityLabel={strings.close} onPress={onClose} />
       </View>
       <ScrollView
+        ref={scrollViewRef}
+        onLayout={() => isAnchoredToEnd && scrollViewRef.current?.scrollToEnd()}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
         contentContainerStyle={styles.content}
