@@ -24,3 +24,4 @@ export type { StatusLineProps } from './StatusLine';
 export { TextArea } from './TextArea';
 export { Touchable } from './Touchable';
 export { useAsyncAction } from './useAsyncAction';
+export { useListPadding } from './useListPadding';
