@@ -3,17 +3,18 @@ import type { ReactElement } from 'react';
 import type { DatePickerProps } from '@/adapters';
 import { MIN_TOUCH_TARGET, RADII, SPACING, TEXT_STYLES, useDesignTokens } from '@/theme';
 
-/** Reports an empty string while the typed date is incomplete. */
 export function BrowserDatePicker({
   value,
   onChange,
   accessibilityLabel,
+  isInvalid,
 }: DatePickerProps): ReactElement {
   const { colors, scheme } = useDesignTokens();
   return (
     <input
       type="date"
       aria-label={accessibilityLabel}
+      aria-invalid={isInvalid}
       value={value}
       // Limits the year field to four digits.
       max="9999-12-31"
@@ -22,7 +23,7 @@ export function BrowserDatePicker({
         boxSizing: 'border-box',
         minHeight: MIN_TOUCH_TARGET,
         padding: SPACING.md,
-        border: `1px solid ${colors.controlBorder}`,
+        border: `1px solid ${isInvalid ? colors.error : colors.controlBorder}`,
         borderRadius: RADII.control,
         backgroundColor: colors.insetBackground,
         color: colors.primaryText,

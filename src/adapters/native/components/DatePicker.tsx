@@ -16,10 +16,16 @@ import {
 
 import type { DatePickerProps } from '../../datePicker';
 
-export function DatePicker({ value, onChange, accessibilityLabel }: DatePickerProps): ReactElement {
+export function DatePicker({
+  value,
+  onChange,
+  accessibilityLabel,
+  isInvalid,
+}: DatePickerProps): ReactElement {
   const { scheme, colors } = useDesignTokens();
   const styles = useThemedStyles(themedStyles);
   const language = useLanguage();
+  const fieldStyle = [styles.field, isInvalid && styles.invalidField];
   const pickerProps = {
     mode: 'date',
     // dayjs parses a date as local midnight, whereas `new Date` parses it as UTC.
@@ -33,7 +39,7 @@ export function DatePicker({ value, onChange, accessibilityLabel }: DatePickerPr
     return (
       <Touchable
         aria-label={`${accessibilityLabel}, ${dateText}`}
-        style={styles.field}
+        style={fieldStyle}
         onPress={() => DateTimePickerAndroid.open(pickerProps)}
       >
         <Icon name="calendar-outline" color="secondaryText" />
@@ -42,7 +48,7 @@ export function DatePicker({ value, onChange, accessibilityLabel }: DatePickerPr
     );
   }
   return (
-    <View style={styles.field}>
+    <View style={fieldStyle}>
       <Icon name="calendar-outline" color="secondaryText" />
       <DateTimePicker
         {...pickerProps}
@@ -69,5 +75,6 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.insetBackground,
   },
+  invalidField: { borderColor: colors.error },
   dateText: { flex: 1 },
 }));

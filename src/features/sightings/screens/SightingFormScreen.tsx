@@ -1,19 +1,48 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 
 import { AppText, SheetLayout } from '@/components/ui';
-import { useCatalog } from '@/features/content-pack/ui';
-import { COMMON_STRINGS, useLocalizedStrings } from '@/i18n';
+import { useAppServices } from '@/context';
+import { useLocalizedStrings } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/routes';
+
+import { LoadFailureLine } from '../components/LoadFailureLine';
+import { SightingForm } from '../components/SightingForm';
+import { useSightingQuery } from '../hooks/useSightingQuery';
+import { SIGHTING_STRINGS } from '../strings';
 
 export function SightingFormScreen({
   navigation,
   route,
-}: RootScreenProps<'SightingForm'>): ReactElement {
-  const strings = useLocalizedStrings(COMMON_STRINGS);
-  const species = useCatalog()?.getSpecies(route.params.speciesId);
+}: RootScreenProps<'SightingForm'>): ReactElement | null {
+  const { speciesId, sightingId } = route.params;
+  const { contentPack, sightings } = useAppServices();
+  const strings = useLocalizedStrings(SIGHTING_STRINGS);
+  // Not subscribed: a pack update that removes the species must not discard the open form.
+  const packSpecies = useMemo(
+    () => contentPack.store.getState().catalog?.getSpecies(speciesId),
+    [contentPack, speciesId],
+  );
+  const {
+    data: sighting,
+    hasFailed,
+    retryQuery,
+  } = useSightingQuery(
+    useCallback(
+      async () => (sightingId ? sightings.getSighting(sightingId) : null),
+      [sightings, sightingId],
+    ),
+  );
+
+  if (!sightingId && packSpecies) return <SightingForm key={speciesId} species={packSpecies} />;
+  if (sighting)
+    return <SightingForm key={sighting.id} species={sighting.species} sighting={sighting} />;
+  if (sighting === undefined && !hasFailed) return null;
   return (
-    <SheetLayout title={strings.mySightings} onClose={navigation.goBack}>
-      <AppText>{species?.nameJa}</AppText>
+    <SheetLayout
+      title={sightingId ? strings.editTitle : strings.createTitle}
+      onClose={navigation.goBack}
+    >
+      {hasFailed ? <LoadFailureLine onRetry={retryQuery} /> : <AppText>{strings.notFound}</AppText>}
     </SheetLayout>
   );
 }

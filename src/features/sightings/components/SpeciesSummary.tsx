@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui';
+import { getSpeciesName } from '@/features/content-pack';
+import { SpeciesPhoto } from '@/features/content-pack/ui';
+import { useLanguage } from '@/i18n';
+import { RADII, SPACING } from '@/theme';
+
+import type { SpeciesSnapshot } from '../domain/sighting';
+
+interface SpeciesSummaryProps {
+  /** A pack record, or a snapshot, which has no photo. */
+  species: SpeciesSnapshot & { photoIds?: string[] };
+  /** Follows the names. */
+  children?: ReactNode;
+}
+
+/** A species' thumbnail and names in one row. */
+export function SpeciesSummary({ species, children }: SpeciesSummaryProps): ReactElement {
+  const name = getSpeciesName(species, useLanguage());
+  const { kind, nameJa, scientificName, photoIds = [] } = species;
+  return (
+    <View style={styles.row}>
+      <SpeciesPhoto species={{ kind, photoIds }} style={styles.thumbnail} />
+      <View style={styles.names}>
+        <AppText variant="rowTitle">{name}</AppText>
+        {name !== nameJa && <AppText variant="detail">{nameJa}</AppText>}
+        <AppText variant="scientific" color="secondaryText">
+          {scientificName}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  thumbnail: { width: 64, height: 64, borderRadius: RADII.control },
+  names: { flex: 1 },
+});
