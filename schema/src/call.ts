@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { idSchema, packPathSchema, translationSchema } from './primitives';
 
+/** An opaque image of the whole call. Frequency rises linearly from 0 Hz. */
 const spectrogramSchema = z.object({
   localPath: packPathSchema,
   /** The frequency at the image's top edge. */
