@@ -1,16 +1,30 @@
-/** Search fields of a species, which the pack builder precomputes. */
-import { toHiragana, toRomaji } from 'wanakana';
+/** Search and sort keys of a species, which the pack builder precomputes. */
 import { z } from 'zod';
+
+import { foldRomaji, romanizeKana } from './romaji';
+
+/**
+ * `text` and `romaji` hold one value a line. A name is padded with a space at each end, so that a
+ * substring test finds an exact or prefix match; a value that is not a name has no space.
+ */
+const searchKeysSchema = z.object({
+  text: z.string(),
+  romaji: z.string(),
+  /** Sort keys, compared by code unit. */
+  gojuonOrder: z.string(),
+  alphabeticalOrder: z.string(),
+});
 
 export const searchFieldsSchema = z.object({
   /** The reading in Hepburn romanization, shown in English when `nameEn` is absent. */
   nameRomaji: z.string().optional(),
-  searchKeys: z.object({ text: z.string(), romaji: z.string() }).optional(),
+  searchKeys: searchKeysSchema.optional(),
 });
 
-export type SearchFields = z.infer<typeof searchFieldsSchema>;
+export type SearchKeys = z.infer<typeof searchKeysSchema>;
+type SearchFields = z.infer<typeof searchFieldsSchema>;
 
-export interface SpeciesNames {
+interface SpeciesNames {
   nameJa: string;
   nameKana: string;
   nameEn?: string;
@@ -19,23 +33,76 @@ export interface SpeciesNames {
   familyEn?: string;
 }
 
-/** Folds case, width and kana script. */
+const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
+const VOWEL_KANA: Record<string, string> = { a: 'あ', i: 'い', u: 'う', e: 'え', o: 'お' };
+
+/** Latin diacritics and apostrophes. */
+const IGNORED_PATTERN = /[\u0300-\u036f'‘’]/g;
+/** A detached voicing mark (゛ or ゜) decomposes to a space and a combining mark. */
+const SPACE_BEFORE_VOICING_PATTERN = / (?=[\u3099\u309a])/g;
+const SEPARATOR_PATTERN = /[\s\-‐-―−_.,"“”()×・、。]+/g;
+
+function shiftCharacter(character: string, offset: number): string {
+  return String.fromCharCode(character.charCodeAt(0) + offset);
+}
+
+/** Folds case, width, diacritics and kana script, and reduces punctuation to single spaces. */
 export function normalizeSearchText(text: string): string {
-  const foldedText = text.normalize('NFKC').toLowerCase().trim();
-  return toHiragana(foldedText, { passRomaji: true, convertLongVowelMark: false });
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(IGNORED_PATTERN, '')
+    .replace(/[ァ-ヶ]/g, (katakana) => shiftCharacter(katakana, -KATAKANA_OFFSET))
+    .replace(SEPARATOR_PATTERN, ' ')
+    .replace(SPACE_BEFORE_VOICING_PATTERN, '')
+    .normalize('NFC')
+    .trim();
 }
 
 export function romanizeReading(nameKana: string): string {
-  const romaji = toRomaji(nameKana.normalize('NFKC'));
+  const romaji = romanizeKana(normalizeSearchText(nameKana));
   return romaji.charAt(0).toUpperCase() + romaji.slice(1);
 }
 
-export function buildSearchFields(names: SpeciesNames): Required<SearchFields> {
-  const { nameJa, nameKana, nameEn, scientificName, family, familyEn } = names;
+/** As in a dictionary, ー counts as its vowel, and voicing and kana size only break ties. */
+function buildGojuonOrder(reading: string): string {
+  const baseKana = reading
+    .normalize('NFD')
+    .replace(/[\u3099\u309a ]/g, '')
+    .replace(/[ぁぃぅぇぉっゃゅょゎ]/g, (smallKana) => shiftCharacter(smallKana, 1))
+    .replace(
+      /(.)ー/g,
+      (_match, kana: string) => kana + (VOWEL_KANA[romanizeKana(kana).slice(-1)] ?? ''),
+    );
+  return baseKana === reading ? reading : `${baseKana} ${reading}`;
+}
+
+function joinValues(names: string[], otherValues: string[]): string {
+  const nameLines = names.filter(Boolean).map((name) => ` ${name} `);
+  const otherLines = otherValues.flatMap((value) => value.split(' ')).filter(Boolean);
+  return `\n${[...new Set([...nameLines, ...otherLines])].join('\n')}\n`;
+}
+
+/** Folding reads "ou" as a long vowel, but its "u" may start a word, as in "shiroutsugi". */
+function listSuffixesInsideLongVowels(romaji: string): string[] {
+  return [...romaji.matchAll(/ou/g)].map(({ index }) => romaji.slice(index + 1));
+}
+
+export function buildSearchFields(species: SpeciesNames): Required<SearchFields> {
+  const { nameJa, nameKana, nameEn = '', scientificName, family, familyEn = '' } = species;
+  const names = [nameKana, nameJa, nameEn, scientificName].map(normalizeSearchText);
+  const families = [family, familyEn].map(normalizeSearchText);
   const nameRomaji = romanizeReading(nameKana);
-  const text = [nameJa, nameKana, nameEn, scientificName, family, familyEn].join('\n');
+  const romaji = nameRomaji.toLowerCase();
+  const familyRomaji = (families[0].match(/[ぁ-ゖー]+/g) ?? []).map(romanizeKana);
+  const otherRomaji = [...listSuffixesInsideLongVowels(romaji), ...familyRomaji];
   return {
     nameRomaji,
-    searchKeys: { text: normalizeSearchText(text), romaji: nameRomaji.toLowerCase() },
+    searchKeys: {
+      text: joinValues(names, families),
+      romaji: joinValues([foldRomaji(romaji)], otherRomaji.map(foldRomaji)),
+      gojuonOrder: buildGojuonOrder(names[0]),
+      alphabeticalOrder: normalizeSearchText(nameEn || nameRomaji),
+    },
   };
 }

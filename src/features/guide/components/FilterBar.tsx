@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText, Icon, Touchable } from '@/components/ui';
+import { useLocalizedStrings } from '@/i18n';
+import { defineThemedStyles, ICON_SIZES, RADII, SPACING, useThemedStyles } from '@/theme';
+
+import { GUIDE_STRINGS } from '../strings';
+
+interface FilterBarProps {
+  resultCount: number;
+  seenCount: number;
+  filterCount: number;
+  onOpenFilters(): void;
+}
+
+export function FilterBar({
+  resultCount,
+  seenCount,
+  filterCount,
+  onOpenFilters,
+}: FilterBarProps): ReactElement {
+  const styles = useThemedStyles(themedStyles);
+  const strings = useLocalizedStrings(GUIDE_STRINGS);
+  const isActive = filterCount > 0;
+  return (
+    <View style={styles.bar}>
+      <View aria-live="polite" style={styles.counts}>
+        <AppText variant="rowTitle">{strings.formatSpeciesCount(resultCount)}</AppText>
+        {seenCount > 0 && (
+          <AppText variant="detail" color="secondaryText">
+            {strings.formatSeenCount(seenCount)}
+          </AppText>
+        )}
+      </View>
+      <Touchable
+        aria-label={
+          isActive
+            ? `${strings.filters}, ${strings.formatSelectedCount(filterCount)}`
+            : strings.filters
+        }
+        onPress={() => onOpenFilters()}
+        style={[styles.button, isActive && styles.activeButton]}
+      >
+        <Icon
+          name={isActive ? 'funnel' : 'funnel-outline'}
+          size={ICON_SIZES.inline}
+          color={isActive ? 'selection' : 'primaryText'}
+        />
+        <AppText variant="label">{strings.filters}</AppText>
+        {isActive && (
+          <View style={styles.badge}>
+            <AppText variant="badge" color="onSelection" isCentered>
+              {filterCount}
+            </AppText>
+          </View>
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+const BADGE_SIZE = 20;
+
+const themedStyles = defineThemedStyles(({ colors }) => ({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  counts: {
+    flex: 1,
+    minWidth: '40%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+    paddingLeft: SPACING.xs,
+  },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.pill,
+    borderWidth: 1.5,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.surfaceBackground,
+  },
+  activeButton: { borderColor: colors.selection },
+  badge: {
+    justifyContent: 'center',
+    minWidth: BADGE_SIZE,
+    minHeight: BADGE_SIZE,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.selection,
+  },
+}));

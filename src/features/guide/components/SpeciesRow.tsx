@@ -1,0 +1,53 @@
+import type { Species } from '@yamabiko/schema';
+import { memo, type ReactElement } from 'react';
+
+import { Icon, Touchable } from '@/components/ui';
+import { getSpeciesName } from '@/features/content-pack';
+import { SpeciesSummary } from '@/features/sightings/ui';
+import { useLanguage } from '@/i18n';
+import { defineThemedStyles, ICON_SIZES, RADII, SHADOWS, SPACING, useThemedStyles } from '@/theme';
+
+import { GUIDE_STRINGS } from '../strings';
+
+interface SpeciesRowProps {
+  species: Species;
+  isSeen: boolean;
+  onPress(speciesId: string): void;
+}
+
+export const SpeciesRow = memo(function SpeciesRow({
+  species,
+  isSeen,
+  onPress,
+}: SpeciesRowProps): ReactElement {
+  const styles = useThemedStyles(themedStyles);
+  const language = useLanguage();
+  const labelParts = [getSpeciesName(species, language), species.scientificName];
+  if (isSeen) labelParts.push(GUIDE_STRINGS[language].seen);
+  return (
+    <Touchable
+      testID="species-row"
+      aria-label={labelParts.join(', ')}
+      onPress={() => onPress(species.id)}
+      style={styles.row}
+    >
+      <SpeciesSummary species={species}>
+        {isSeen ? (
+          <Icon name="checkmark-circle" size={ICON_SIZES.header} color="success" />
+        ) : (
+          <Icon name="chevron-forward" color="secondaryText" />
+        )}
+      </SpeciesSummary>
+    </Touchable>
+  );
+});
+
+const themedStyles = defineThemedStyles(({ colors }) => ({
+  row: {
+    marginBottom: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADII.row,
+    backgroundColor: colors.surfaceBackground,
+    boxShadow: SHADOWS.row,
+  },
+}));
