@@ -19,6 +19,7 @@ export {
   packContentSchema,
 } from './pack';
 export type { PackContent, PackDocumentName, Park } from './pack';
+export { findExceededLimit, PACK_LIMITS, sumSizeBytes } from './packLimits';
 export type { Photo } from './photo';
 export { isPackPath } from './primitives';
 export { findReferenceProblems, formatReferenceProblem } from './references';

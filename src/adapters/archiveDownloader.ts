@@ -4,10 +4,13 @@ export interface ArchiveRequest {
   onProgress(receivedBytes: number): void;
 }
 
-/** `status` is a response outside 2xx; `network` is any other failure, an abort included. */
+/**
+ * `status` is a response outside 2xx, `storage` a failure to write or read the temporary file,
+ * `timeout` an idle connection, and `network` any other failure, an abort included.
+ */
 export class ArchiveDownloadError extends Error {
   constructor(
-    readonly reason: 'status' | 'network',
+    readonly reason: 'status' | 'storage' | 'timeout' | 'network',
     url: string,
     cause?: unknown,
   ) {
@@ -17,6 +20,6 @@ export class ArchiveDownloadError extends Error {
 }
 
 export interface ArchiveDownloader {
-  /** Rejects with `ArchiveDownloadError`. It has no timeout and leaves no temporary file. */
+  /** Rejects with `ArchiveDownloadError`. It guarantees no timeout, and leaves no temporary file. */
   downloadArchive(request: ArchiveRequest): Promise<Uint8Array>;
 }

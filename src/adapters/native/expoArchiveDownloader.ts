@@ -5,9 +5,12 @@ import { reportError } from '@/utils';
 import { type ArchiveDownloader, ArchiveDownloadError } from '../archiveDownloader';
 import { createParentDirectory, deleteIfExists } from './fileOperations';
 
-/** The library has no error code for a status outside 2xx; both platforms use this phrase. */
+/** The library has no error codes. iOS localizes all of these phrases but the first. */
 function getFailureReason(error: unknown): ArchiveDownloadError['reason'] {
-  return String(error).includes('response has status') ? 'status' : 'network';
+  const message = String(error);
+  if (message.includes('response has status')) return 'status';
+  if (/ENOSPC|No space left/.test(message)) return 'storage';
+  return /SocketTimeoutException|timed out/.test(message) ? 'timeout' : 'network';
 }
 
 /** A failed cleanup must not replace the outcome of a download or stop the launch. */
@@ -35,10 +38,14 @@ export function createExpoArchiveDownloader(): ArchiveDownloader {
           idempotent: true,
           signal,
           onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+        }).catch((error: unknown) => {
+          throw new ArchiveDownloadError(getFailureReason(error), url, error);
         });
         return await file.bytes();
       } catch (error) {
-        throw new ArchiveDownloadError(getFailureReason(error), url, error);
+        throw error instanceof ArchiveDownloadError
+          ? error
+          : new ArchiveDownloadError('storage', url, error);
       } finally {
         deleteTemporaryEntry(file);
       }

@@ -1,12 +1,19 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
+import { excludeFromBackup } from '../../../modules/backup-exclusion';
 import type { PackFileStore } from '../packFileStore';
 import { createParentDirectory, deleteIfExists } from './fileOperations';
 
+/** `plugins/withPackBackupExclusion` excludes this name from Android backups. */
 const PACK_DIRECTORY_NAME = 'packs';
 
 export function resolvePackUri(path: string): string {
   return Paths.join(Paths.document, PACK_DIRECTORY_NAME, path);
+}
+
+function getRootDirectory(): Directory {
+  return new Directory(Paths.document, PACK_DIRECTORY_NAME);
 }
 
 function getFile(path: string): File {
@@ -15,21 +22,26 @@ function getFile(path: string): File {
 
 /** Packs are in the document directory, because the OS may purge the cache directory. */
 export function createExpoPackFileStore(): PackFileStore {
+  let isBackupExclusionPending = Platform.OS === 'ios';
+
+  function prepareDestination(path: string): File {
+    const file = getFile(path);
+    createParentDirectory(file);
+    if (isBackupExclusionPending) {
+      excludeFromBackup(getRootDirectory().uri);
+      isBackupExclusionPending = false;
+    }
+    return file;
+  }
+
   return {
-    async writeFile(path, bytes) {
-      const file = getFile(path);
-      createParentDirectory(file);
-      file.write(bytes);
-    },
-    async copyFile(sourcePath, destinationPath) {
-      const destination = getFile(destinationPath);
-      createParentDirectory(destination);
-      await getFile(sourcePath).copy(destination, { overwrite: true });
-    },
+    writeFile: async (path, bytes) => prepareDestination(path).write(bytes),
+    copyFile: async (sourcePath, destinationPath) =>
+      getFile(sourcePath).copy(prepareDestination(destinationPath), { overwrite: true }),
     readText: async (path) => getFile(path).text(),
     hasFile: async (path) => getFile(path).exists,
     async listDirectories() {
-      const rootDirectory = new Directory(Paths.document, PACK_DIRECTORY_NAME);
+      const rootDirectory = getRootDirectory();
       const entries = rootDirectory.exists ? rootDirectory.list() : [];
       return entries.filter((entry) => entry instanceof Directory).map((entry) => entry.name);
     },

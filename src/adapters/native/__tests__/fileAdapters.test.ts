@@ -2,10 +2,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { excludeFromBackup } from '../../../../modules/backup-exclusion';
 import { createExpoArchiveDownloader } from '../expoArchiveDownloader';
 import { createExpoFileExporter } from '../expoFileExporter';
 import { createExpoPackFileStore } from '../expoPackFileStore';
 
+jest.mock('../../../../modules/backup-exclusion', () => ({ excludeFromBackup: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const encodeText = (text) => new TextEncoder().encode(text);
@@ -24,6 +26,20 @@ describe('pack file store', () => {
     await store.writeFile('v1/data/pack.json', encodeText('ウグイス'));
     await store.copyFile('v1/data/pack.json', 'v2/data/pack.json');
     expect(await store.readText('v2/data/pack.json')).toBe('ウグイス');
+  });
+
+  test('excludes the existing root directory from the iOS backup before the first write', async () => {
+    const observations = [];
+    excludeFromBackup.mockImplementation((uri) =>
+      observations.push([
+        new Directory(uri).name,
+        new Directory(uri).exists,
+        new File(uri, 'v1/a').exists,
+      ]),
+    );
+    const newStore = createExpoPackFileStore();
+    for (const path of ['v1/a', 'v1/b']) await newStore.writeFile(path, encodeText('x'));
+    expect(observations).toEqual([['packs', true, false]]);
   });
 
   test('rejects for a missing source', async () => {
@@ -63,6 +79,9 @@ describe('archive downloader', () => {
   test.each([
     ['Unable to download a file: response has status 404', 'status'],
     ['Unable to download a file: response has status: 503', 'status'],
+    ['java.io.IOException: write failed: ENOSPC (No space left on device)', 'storage'],
+    ['java.net.SocketTimeoutException: timeout', 'timeout'],
+    ['Unable to download a file: The request timed out.', 'timeout'],
     ['The network connection was lost.', 'network'],
   ])('classifies "%s" as %s and deletes the partial file', async (message, reason) => {
     jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, file) => {
@@ -73,6 +92,15 @@ describe('archive downloader', () => {
       reason,
     });
     expect(downloadDirectory.list()).toEqual([]);
+  });
+
+  test('classifies a failure to create the download directory as storage', async () => {
+    jest.spyOn(Directory.prototype, 'create').mockImplementation(() => {
+      throw new Error('空き領域が不足しています');
+    });
+    await expect(createExpoArchiveDownloader().downloadArchive(request)).rejects.toMatchObject({
+      reason: 'storage',
+    });
   });
 
   test('rejects when aborted', async () => {

@@ -1,86 +1,121 @@
 /** Owns the installed pack: loading it at launch, checking for updates, downloading and deleting. */
-import { BYTES_PER_MB } from '@yamabiko/schema';
+import type { Manifest, PackContent } from '@yamabiko/schema';
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppAdapters } from '@/adapters';
-import type { AppDatabase } from '@/database';
-import { reportError } from '@/utils';
+import { reportError, runDetached } from '@/utils';
 
+import { deleteUnusedDirectories } from './deleteUnusedDirectories';
 import { fetchManifest } from './fetchManifest';
-import { deleteInstalledPack, readInstalledPack, writeInstalledPack } from './packIndex';
+import { installPack } from './installPack';
+import { clearPackIndex, listStoredParts, readInstalledPack } from './packIndex';
 import { readPackContent } from './readPackContent';
-import { stagePack, type StagingDependencies } from './stagePack';
+import type { StagingDependencies } from './stagePack';
 import { createPackCatalog } from '../domain/packCatalog';
-import { PackInstallError } from '../domain/packInstallError';
-import type { ContentPackState } from '../domain/packStatus';
+import { getFailureReason, type PackFailureReason } from '../domain/packInstallError';
+import {
+  type ContentPackState,
+  type InstalledPack,
+  isManifestInstalled,
+} from '../domain/packStatus';
 
 export interface ContentPackService {
   store: StoreApi<ContentPackState>;
   initialize(): Promise<void>;
   /** Never rejects: a failure sets `failureReason` and keeps the installed pack. */
   downloadPack(): Promise<void>;
+  /** Finished parts stay, so the next download resumes. */
   cancelDownload(): void;
+  /** Cancels a download in progress, and deletes the pack and every finished part. */
   deletePack(): Promise<void>;
 }
 
-interface ContentPackDependencies
-  extends
-    StagingDependencies,
-    Pick<AppAdapters, 'appLifecycle' | 'clock' | 'httpClient' | 'networkMonitor'> {
-  appDatabase: AppDatabase;
-}
+type ContentPackDependencies = StagingDependencies &
+  Pick<AppAdapters, 'httpClient' | 'networkMonitor'>;
+
+const EMPTY_STATE = { catalog: null, installedPack: null, storedParts: [], failureReason: null };
 
 export function createContentPackService(
   dependencies: ContentPackDependencies,
 ): ContentPackService {
-  const { appDatabase, appLifecycle, clock, cryptoProvider, networkMonitor, packFileStore } =
-    dependencies;
+  const { appDatabase, appLifecycle, networkMonitor, packFileStore } = dependencies;
   const store = createStore<ContentPackState>(() => ({
-    catalog: null,
-    installedPack: null,
+    ...EMPTY_STATE,
     remoteManifest: null,
     progress: null,
-    failureReason: null,
   }));
-  let downloadController: AbortController | null = null;
+  const storageMutex = new Mutex();
+  let activeDownload: { controller: AbortController; completion: Promise<void> } | null = null;
+  let manifestRequestCount = 0;
+  let appliedRequestNumber = 0;
 
-  function checkForUpdate(): void {
-    fetchManifest(dependencies).then(
-      (remoteManifest) => store.setState({ remoteManifest }),
-      // Having no signal is normal in the park, so a failed check is silent.
-      () => undefined,
-    );
+  function activatePack(installedPack: InstalledPack, content: PackContent): void {
+    store.setState({
+      installedPack,
+      catalog: createPackCatalog(content, installedPack.directoryName),
+    });
   }
 
-  async function deleteUnusedDirectories(): Promise<void> {
-    for (const directoryName of await packFileStore.listDirectories()) {
-      if (directoryName !== store.getState().installedPack?.directoryName)
-        await packFileStore.deleteDirectory(directoryName);
+  async function refreshManifest(signal?: AbortSignal): Promise<Manifest> {
+    const requestNumber = ++manifestRequestCount;
+    const remoteManifest = await fetchManifest(dependencies, signal);
+    if (requestNumber > appliedRequestNumber) {
+      appliedRequestNumber = requestNumber;
+      store.setState(({ installedPack, failureReason }) => ({
+        remoteManifest,
+        // A failed update that the server has rolled back leaves nothing to retry.
+        failureReason: isManifestInstalled(remoteManifest, installedPack) ? null : failureReason,
+      }));
+    }
+    return remoteManifest;
+  }
+
+  function checkForUpdate(): void {
+    // Having no signal is normal in the park, so a failed check is silent.
+    refreshManifest().catch(() => undefined);
+  }
+
+  async function loadInstalledPack(): Promise<void> {
+    const installedPack = await readInstalledPack(appDatabase);
+    if (!installedPack) return;
+    try {
+      activatePack(
+        installedPack,
+        await readPackContent(packFileStore, installedPack.directoryName),
+      );
+    } catch (error) {
+      if (getFailureReason(error) !== 'invalidContent') throw error;
+      // A restored backup has the database but not the pack's files.
+      await clearPackIndex(appDatabase);
     }
   }
 
-  async function installPack(signal: AbortSignal): Promise<void> {
-    const manifest = await fetchManifest(dependencies, signal);
-    const { version, sizeMb, sha256 = null } = manifest;
-    const directoryName = cryptoProvider.createUuid();
-    store.setState({ remoteManifest: manifest });
-    const content = await stagePack(dependencies, {
-      manifest,
-      stagingDirectory: directoryName,
+  async function synchronizeStorage(): Promise<void> {
+    store.setState({ storedParts: await listStoredParts(appDatabase) });
+    await deleteUnusedDirectories(dependencies);
+  }
+
+  async function installLatestPack(signal: AbortSignal): Promise<void> {
+    const manifest = await refreshManifest(signal);
+    if (isManifestInstalled(manifest, store.getState().installedPack)) return;
+    const { installedPack, content } = await installPack(dependencies, manifest, {
       signal,
-      onProgress: (receivedBytes) =>
-        store.setState({ progress: { receivedBytes, totalBytes: sizeMb * BYTES_PER_MB } }),
+      onProgress: (progress) => store.setState({ progress }),
     });
-    if (signal.aborted) return;
-    const installedPack = {
-      directoryName,
-      version,
-      sha256,
-      sizeMb,
-      downloadedAtMs: clock.getTimeMs(),
-    };
-    await writeInstalledPack(appDatabase, installedPack);
-    store.setState({ installedPack, catalog: createPackCatalog(content, directoryName) });
+    activatePack(installedPack, content);
+  }
+
+  async function runDownload(signal: AbortSignal): Promise<void> {
+    let failureReason: PackFailureReason | null = null;
+    try {
+      await installLatestPack(signal);
+    } catch (error) {
+      if (!signal.aborted) failureReason = getFailureReason(error);
+    }
+    await synchronizeStorage().catch((error: unknown) => reportError('synchronizeStorage', error));
+    activeDownload = null;
+    store.setState({ progress: null, failureReason });
   }
 
   appLifecycle.subscribe((state) => state === 'active' && checkForUpdate());
@@ -89,43 +124,30 @@ export function createContentPackService(
   return {
     store,
     async initialize(): Promise<void> {
-      const installedPack = await readInstalledPack(appDatabase);
-      if (
-        installedPack &&
-        (await packFileStore.hasFile(`${installedPack.directoryName}/park.json`))
-      ) {
-        const content = await readPackContent(packFileStore, installedPack.directoryName);
-        store.setState({
-          installedPack,
-          catalog: createPackCatalog(content, installedPack.directoryName),
-        });
-      }
+      await loadInstalledPack();
+      runDetached('synchronizeStorage', storageMutex.runExclusive(synchronizeStorage));
       checkForUpdate();
     },
-    async downloadPack(): Promise<void> {
-      if (downloadController) return;
-      downloadController = new AbortController();
-      const { signal } = downloadController;
-      store.setState({ progress: { receivedBytes: 0, totalBytes: 0 }, failureReason: null });
-      try {
-        await installPack(signal);
-      } catch (error) {
-        if (!signal.aborted)
-          store.setState({
-            failureReason: error instanceof PackInstallError ? error.reason : 'storage',
-          });
+    downloadPack(): Promise<void> {
+      if (!activeDownload) {
+        const controller = new AbortController();
+        const completion = storageMutex.runExclusive(() => runDownload(controller.signal));
+        activeDownload = { controller, completion };
+        store.setState({
+          progress: { phase: 'connecting', completedBytes: 0, totalBytes: 0 },
+          failureReason: null,
+        });
       }
-      await deleteUnusedDirectories().catch((error: unknown) =>
-        reportError('deleteUnusedDirectories', error),
-      );
-      downloadController = null;
-      store.setState({ progress: null });
+      return activeDownload.completion;
     },
-    cancelDownload: () => downloadController?.abort(),
-    async deletePack(): Promise<void> {
-      await deleteInstalledPack(appDatabase);
-      store.setState({ catalog: null, installedPack: null, failureReason: null });
-      await deleteUnusedDirectories();
+    cancelDownload: () => activeDownload?.controller.abort(),
+    deletePack(): Promise<void> {
+      activeDownload?.controller.abort();
+      return storageMutex.runExclusive(async () => {
+        await clearPackIndex(appDatabase);
+        store.setState(EMPTY_STATE);
+        await deleteUnusedDirectories(dependencies);
+      });
     },
   };
 }

@@ -1,68 +1,87 @@
-/** Downloads, unpacks and validates a pack in a staging directory. */
+/** Brings every archive of a plan into its staging directory, one at a time, and validates the pack. */
 import {
-  isPackPath,
   listMediaPaths,
-  type Manifest,
+  PACK_DOCUMENT_NAMES,
   type PackContent,
-  packContentSchema,
+  sumSizeBytes,
 } from '@yamabiko/schema';
-import JSZip from 'jszip';
 
-import { type AppAdapters, ArchiveDownloadError } from '@/adapters';
+import type { AppAdapters } from '@/adapters';
 
-import { readPackContent } from './readPackContent';
+import { fetchArchive, type FetchDependencies } from './fetchArchive';
+import { createStagingArea, type StorageDependencies } from './stagingArea';
+import { createTimeSlicer } from './timeSlicer';
+import { validatePackContent } from './validatePackContent';
+import type { InstallPlan, PlannedArchive } from '../domain/installPlan';
 import { PackInstallError } from '../domain/packInstallError';
+import type { InstallProgress } from '../domain/packStatus';
 
-export type StagingDependencies = Pick<
-  AppAdapters,
-  'archiveDownloader' | 'configuration' | 'cryptoProvider' | 'packFileStore'
->;
+export type StagingDependencies = FetchDependencies &
+  StorageDependencies &
+  Pick<AppAdapters, 'appLifecycle'>;
 
-interface StagingRequest {
-  manifest: Manifest;
-  stagingDirectory: string;
+export interface InstallOptions {
   signal: AbortSignal;
-  onProgress(receivedBytes: number): void;
+  onProgress(progress: InstallProgress): void;
 }
 
 export async function stagePack(
-  { archiveDownloader, configuration, cryptoProvider, packFileStore }: StagingDependencies,
-  { manifest, stagingDirectory, signal, onProgress }: StagingRequest,
+  dependencies: StagingDependencies,
+  { archives, stagingDirectory }: InstallPlan,
+  { signal, onProgress }: InstallOptions,
 ): Promise<PackContent> {
-  const entryPaths = new Set<string>();
-  let completedBytes = 0;
-  try {
-    for (const { url, sha256 } of manifest.parts ?? [manifest]) {
-      const bytes = await archiveDownloader.downloadArchive({
-        url: url.startsWith('/') ? configuration.serverUrl + url : url,
-        signal,
-        onProgress: (receivedBytes) => onProgress(completedBytes + receivedBytes),
-      });
-      if (sha256 && (await cryptoProvider.computeSha256(bytes)) !== sha256)
-        throw new Error(`sha256 mismatch for ${url}`);
-      for (const entry of (await JSZip.loadAsync(bytes)).file(/./)) {
-        if (!isPackPath(entry.name)) throw new Error(`entry path ${entry.name} leaves the pack`);
-        await packFileStore
-          .writeFile(`${stagingDirectory}/${entry.name}`, await entry.async('uint8array'))
-          .catch((error: unknown) => {
-            throw new PackInstallError('storage', `cannot write ${entry.name}`, error);
-          });
-        entryPaths.add(entry.name);
-      }
-      completedBytes += bytes.length;
-    }
-    const content = packContentSchema.parse(await readPackContent(packFileStore, stagingDirectory));
-    const missingPath = listMediaPaths(content).find((path) => !entryPaths.has(path));
-    if (missingPath) throw new Error(`media file ${missingPath} is missing`);
-    return content;
-  } catch (error) {
-    if (error instanceof PackInstallError) throw error;
-    if (error instanceof ArchiveDownloadError)
-      throw new PackInstallError(
-        error.reason === 'status' ? 'server' : 'connection',
-        error.message,
-        error,
-      );
-    throw new PackInstallError('invalidPack', `pack version ${manifest.version} is invalid`, error);
+  const timeSlicer = createTimeSlicer(dependencies, signal);
+  const stagingArea = createStagingArea(dependencies, stagingDirectory, timeSlicer);
+  let validation: Promise<PackContent> | undefined;
+
+  const validateOnce = (): Promise<PackContent> =>
+    (validation ??= validatePackContent(dependencies.packFileStore, stagingDirectory, timeSlicer));
+
+  async function stageArchive(
+    archive: PlannedArchive,
+    onReceivedBytes: (receivedBytes: number) => void,
+  ): Promise<void> {
+    if (archive.storedPart && (await stagingArea.reusePart(archive.storedPart))) return;
+    const bytes = await fetchArchive(dependencies, archive, {
+      signal,
+      onProgress: onReceivedBytes,
+    });
+    await stagingArea.unpackArchive(bytes, archive.sha256);
   }
+
+  async function runPhase(
+    phase: InstallProgress['phase'],
+    phaseArchives: PlannedArchive[],
+  ): Promise<void> {
+    const totalBytes = sumSizeBytes(phaseArchives);
+    let stagedBytes = 0;
+    for (const archive of phaseArchives) {
+      const reportProgress = (receivedBytes: number): void => {
+        const completedBytes = stagedBytes + Math.min(receivedBytes, archive.sizeBytes);
+        onProgress({ phase, completedBytes, totalBytes });
+      };
+      await stageArchive(archive, reportProgress);
+      reportProgress(archive.sizeBytes);
+      stagedBytes += archive.sizeBytes;
+      // The documents are in the first part, so invalid content fails before the media download.
+      if (PACK_DOCUMENT_NAMES.every((name) => stagingArea.hasEntry(`${name}.json`)))
+        await validateOnce();
+    }
+  }
+
+  // The download comes first, because copying needs no connection.
+  await runPhase(
+    'downloading',
+    archives.filter(({ isInstalled }) => !isInstalled),
+  );
+  await runPhase(
+    'copying',
+    archives.filter(({ isInstalled }) => isInstalled),
+  );
+
+  const content = await validateOnce();
+  await timeSlicer.yieldIfNeeded();
+  const missingPath = listMediaPaths(content).find((path) => !stagingArea.hasEntry(path));
+  if (missingPath) throw new PackInstallError('missingMedia', `"${missingPath}" is in no archive`);
+  return content;
 }

@@ -1,0 +1,73 @@
+/** Reads an archive with jszip without blocking the JavaScript thread. */
+import CRC32 from 'crc-32';
+import JSZip, { type ZipEntry } from 'jszip/dist/jszip.js';
+
+import type { TimeSlicer } from './timeSlicer';
+import { PackInstallError } from '../domain/packInstallError';
+
+export interface ArchiveEntry {
+  /** As the archive stores it, so it may leave the pack. */
+  path: string;
+  /** The declared size, which `readBytes` enforces. */
+  sizeBytes: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+interface ReadOptions {
+  timeSlicer: TimeSlicer;
+  /** CRC-32 runs in JavaScript, so it is only for an archive that no sha256 has verified. */
+  shouldVerifyCrc: boolean;
+}
+
+function readEntryBytes(
+  entry: ZipEntry,
+  { timeSlicer, shouldVerifyCrc }: ReadOptions,
+): Promise<Uint8Array> {
+  return new Promise((resolve, reject) => {
+    const bytes = new Uint8Array(entry.uncompressedSize);
+    const stream = entry.internalStream('uint8array');
+    let offset = 0;
+    let crc = 0;
+
+    function rejectAsCorrupt(message: string): void {
+      stream.pause();
+      reject(new PackInstallError('corruptArchive', `entry "${entry.name}": ${message}`));
+    }
+
+    stream
+      .on('data', (chunk) => {
+        offset += chunk.length;
+        if (offset > bytes.length) return rejectAsCorrupt(`expected ${bytes.length} bytes`);
+        bytes.set(chunk, offset - chunk.length);
+        if (shouldVerifyCrc) crc = CRC32.buf(chunk, crc);
+        if (timeSlicer.isSliceExhausted()) {
+          stream.pause();
+          timeSlicer.yieldIfNeeded().then(() => stream.resume(), reject);
+        }
+      })
+      .on('error', (error) => rejectAsCorrupt(error.message))
+      .on('end', () =>
+        shouldVerifyCrc && crc !== entry.crc32
+          ? rejectAsCorrupt(`expected CRC-32 ${entry.crc32}, received ${crc}`)
+          : resolve(bytes),
+      )
+      .resume();
+  });
+}
+
+/** Lists the files of an archive without unpacking them. */
+export async function listArchiveEntries(
+  archiveBytes: Uint8Array,
+  options: ReadOptions,
+): Promise<ArchiveEntry[]> {
+  const { files } = await JSZip.loadAsync(archiveBytes).catch((error: unknown) => {
+    throw new PackInstallError('corruptArchive', 'the archive is not a complete zip file', error);
+  });
+  return Object.values(files)
+    .filter((entry) => !entry.dir)
+    .map((entry) => ({
+      path: entry.unsafeOriginalName,
+      sizeBytes: entry.uncompressedSize,
+      readBytes: () => readEntryBytes(entry, options),
+    }));
+}
