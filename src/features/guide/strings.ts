@@ -42,7 +42,7 @@ export const GUIDE_STRINGS = defineStrings({
     filters: '絞り込み',
     groupTitles: { seasonMonths: '見られる月', habitats: '環境', areaIds: 'エリア' },
     formatSelectedCount: (count) => `${count}件選択中`,
-    inSeasonNow: '今が見ごろ',
+    inSeasonNow: 'いまが見ごろ',
     thisArea: 'このエリア',
     formatRemoveLabel: (label) => `条件を解除：${label}`,
     clearAll: 'すべて解除',
