@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Database } from '@/adapters';
 import { createAsyncStorageStore } from '@/adapters/native/asyncStorageStore';
 import { createAxiosHttpClient } from '@/adapters/native/axiosHttpClient';
 import { createExpoAudioPlayer } from '@/adapters/native/expoAudioPlayer';
@@ -45,7 +46,7 @@ async function createBrowserSimulator(): Promise<Simulator> {
   });
 }
 
-function createBrowserServices(simulator: Simulator): AppServices {
+function createBrowserServices(simulator: Simulator, database: Database): AppServices {
   return createAppServices({
     ...simulator.adapters,
     configuration: {
@@ -60,7 +61,7 @@ function createBrowserServices(simulator: Simulator): AppServices {
     },
     audioPlayer: createExpoAudioPlayer(),
     cryptoProvider: createExpoCryptoProvider(),
-    database: createSqliteDatabase(),
+    database,
     fileExporter: createDownloadFileExporter(),
     keyValueStore: createAsyncStorageStore(),
     localeProvider: createExpoLocaleProvider(),
@@ -76,14 +77,15 @@ export function startBrowserApp(): StoreApi<StartupState> {
     await acquireStorageLock(() => store.setState({ status: 'blocked' }));
     await eraseStorageIfRequested();
     const simulator = await createBrowserSimulator();
-    const services = createBrowserServices(simulator);
+    const database = createSqliteDatabase();
+    const services = createBrowserServices(simulator, database);
     const controller = createSimulatorController(simulator, services, requestStorageReset);
     store.setState({ status: 'running', services, controller });
     publishController(controller);
 
     // App has its own screen for a failed initialization.
     const initialization = services.initialize().then(() => {
-      window.simulator = createSimulatorApi(controller);
+      window.simulator = createSimulatorApi(controller, database);
       window.parent.simulator = window.simulator;
     });
     runDetached('defining window.simulator', initialization);

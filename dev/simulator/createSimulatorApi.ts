@@ -1,8 +1,13 @@
+import type { Database } from '@/adapters';
+
 import { setPermission } from './deviceStore';
 import type { SimulatorApi } from './simulatorApi';
 import type { SimulatorController } from './simulatorController';
 
-export function createSimulatorApi(controller: SimulatorController): SimulatorApi {
+export function createSimulatorApi(
+  controller: SimulatorController,
+  database: Database,
+): SimulatorApi {
   const { adapters, appStore, deviceStore, replayer } = controller;
   return {
     completeSetup: controller.completeSetup,
@@ -33,5 +38,6 @@ export function createSimulatorApi(controller: SimulatorController): SimulatorAp
     listNotifications: () =>
       deviceStore.getState().notifications.map(({ id, title, body }) => ({ id, title, body })),
     openNotification: adapters.notificationScheduler.openNotification,
+    executeSql: database.executeScript,
   };
 }

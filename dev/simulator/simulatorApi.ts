@@ -27,6 +27,8 @@ export interface SimulatorApi {
   listNotifications(): { id: string; title: string; body: string }[];
   /** Unlocks the screen and reports a tap on the notification. */
   openNotification(id: string): void;
+  /** Runs SQL on the app's database, to seed it or to make writes fail. Reload to read new rows. */
+  executeSql(sql: string): Promise<void>;
 }
 
 declare global {
