@@ -4,12 +4,16 @@ import { ListenerSet } from './ListenerSet';
 
 export class FakeBeaconScanner implements BeaconScanner {
   isScanning = false;
+  scannedUuids: readonly string[] = [];
   private radioState: BluetoothRadioState = 'on';
   private readonly advertisementListeners = new ListenerSet<BeaconAdvertisement>();
   private readonly errorListeners = new ListenerSet<Error>();
   private readonly radioListeners = new ListenerSet<BluetoothRadioState>();
 
-  startScan = async () => void (this.isScanning = true);
+  startScan = async (uuids: readonly string[]) => {
+    this.isScanning = true;
+    this.scannedUuids = uuids;
+  };
   stopScan = async () => void (this.isScanning = false);
   maintainScan = () => undefined;
   subscribeToAdvertisements = this.advertisementListeners.addListener;
@@ -24,6 +28,11 @@ export class FakeBeaconScanner implements BeaconScanner {
   emitAdvertisement({ uuid, major, minor, rssi }: BeaconAdvertisement) {
     if (this.isScanning)
       this.advertisementListeners.emitValue({ uuid: uuid.toLowerCase(), major, minor, rssi });
+  }
+
+  emitScanError(error: Error) {
+    this.isScanning = false;
+    this.errorListeners.emitValue(error);
   }
 
   setRadioState(radioState: BluetoothRadioState) {

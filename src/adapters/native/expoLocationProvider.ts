@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import { reportError } from '@/utils';
 
@@ -28,12 +29,27 @@ export function createExpoLocationProvider(): LocationProvider {
   // Stopping takes two native calls, and a start between them would be undone.
   const taskMutex = new Mutex();
   let handleFixes: ((fixes: LocationFix[]) => Promise<void>) | undefined;
+  // Expo destroys a headless Android runtime, and its beacon scan, 2 s after the last task run
+  // ends. In a runtime that did not start the updates, each run therefore lasts until the next.
+  let isHeadless = Platform.OS === 'android';
+  let finishOpenRun: (() => void) | undefined;
+
+  function waitForNextRun(): Promise<void> {
+    finishOpenRun?.();
+    return new Promise((resolve) => (finishOpenRun = resolve));
+  }
+
+  function releaseRuntime(): void {
+    isHeadless = false;
+    finishOpenRun?.();
+  }
 
   defineTask<{ locations: Location.LocationObject[] }>(
     LOCATION_TASK_NAME,
     async ({ data, error }) => {
       if (error) reportError(LOCATION_TASK_NAME, error);
       else await handleFixes?.(data.locations.map(convertLocation));
+      if (isHeadless) await waitForNextRun();
     },
   );
 
@@ -52,8 +68,8 @@ export function createExpoLocationProvider(): LocationProvider {
       return () => subscription.remove();
     },
     startBackgroundUpdates: ({ title, body }) =>
-      taskMutex.runExclusive(() =>
-        Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
+      taskMutex.runExclusive(async () => {
+        await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
           ...ACCURACY_OPTIONS,
           timeInterval: BACKGROUND_INTERVAL_MS,
           activityType: Location.ActivityType.Fitness,
@@ -61,13 +77,15 @@ export function createExpoLocationProvider(): LocationProvider {
           pausesUpdatesAutomatically: false,
           showsBackgroundLocationIndicator: true,
           foregroundService: { notificationTitle: title, notificationBody: body },
-        }),
-      ),
+        });
+        releaseRuntime();
+      }),
     stopBackgroundUpdates: () =>
       taskMutex.runExclusive(async () => {
         if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
           await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
         }
+        releaseRuntime();
       }),
     setBackgroundFixHandler(handler) {
       handleFixes = handler;

@@ -7,6 +7,7 @@ export const CREATE_GUIDANCE = `
     id TEXT PRIMARY KEY,
     walk_id TEXT NOT NULL,
     message_json TEXT NOT NULL,
-    matched_at_ms INTEGER NOT NULL
+    matched_at_ms INTEGER NOT NULL,
+    is_delivered INTEGER NOT NULL DEFAULT 0
   );
 `;

@@ -1,2 +1,2 @@
 export { createNotificationService } from './services/notificationService';
-export type { NotificationService } from './services/notificationService';
+export type { AppNotification, NotificationService } from './services/notificationService';

@@ -1,20 +1,77 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { Button } from '@/components/ui';
-import { localizeField, useLanguage } from '@/i18n';
+import { AppText, Icon, Touchable } from '@/components/ui';
+import { useCatalog } from '@/features/content-pack/ui';
+import { formatTimeOfDay, localizeField, useLanguage, useLocalizedStrings } from '@/i18n';
+import { defineThemedStyles, ICON_SIZES, RADII, SPACING, useThemedStyles } from '@/theme';
 
+import { TargetPhoto } from './TargetPhoto';
+import { findGuidanceTarget, type GuidanceDelivery } from '../domain/guidanceDelivery';
 import { useWalkDeliveries } from '../hooks/useWalkDeliveries';
+import { GUIDANCE_STRINGS } from '../strings';
 
-export function GuidanceHistoryList({ walkId }: { walkId: string }): ReactElement[] {
+const THUMBNAIL_SIZE = 48;
+
+/** The guidance received on a walk, newest first. It renders nothing until there is some. */
+export function GuidanceHistoryList({ walkId }: { walkId: string }): ReactElement | null {
+  const styles = useThemedStyles(themedStyles);
+  const strings = useLocalizedStrings(GUIDANCE_STRINGS);
+  const deliveries = useWalkDeliveries(walkId);
+  if (deliveries.length === 0) return null;
+  return (
+    <View style={styles.list}>
+      <AppText role="heading" variant="section">
+        {strings.historyTitle}
+      </AppText>
+      {[...deliveries].reverse().map((delivery) => (
+        <HistoryRow key={delivery.id} {...delivery} />
+      ))}
+    </View>
+  );
+}
+
+// Memoized, because the map panel renders on every position fix.
+const HistoryRow = memo(function HistoryRow({ id, message, matchedAtMs }: GuidanceDelivery) {
+  const styles = useThemedStyles(themedStyles);
   const navigation = useNavigation();
   const language = useLanguage();
-  return useWalkDeliveries(walkId).map(({ id, message }) => (
-    <Button
-      key={id}
-      variant="outlined"
-      label={localizeField(message, 'title', language)}
+  const target = findGuidanceTarget(useCatalog(), message);
+  const title = localizeField(message, 'title', language);
+  const timeText = GUIDANCE_STRINGS[language].formatReceivedAt(formatTimeOfDay(matchedAtMs));
+  return (
+    <Touchable
+      aria-label={`${title}, ${timeText}`}
       onPress={() => navigation.navigate('NotificationDetail', { deliveryId: id })}
-    />
-  ));
-}
+      style={styles.row}
+    >
+      <TargetPhoto isThumbnail target={target} style={styles.thumbnail} />
+      <View style={styles.text}>
+        <AppText variant="rowTitle">{title}</AppText>
+        <View style={styles.timeRow}>
+          <Icon name="radio-outline" size={ICON_SIZES.caption} color="accentText" />
+          <AppText variant="caption" color="secondaryText" style={styles.text}>
+            {timeText}
+          </AppText>
+        </View>
+      </View>
+      <Icon name="chevron-forward" color="secondaryText" />
+    </Touchable>
+  );
+});
+
+const themedStyles = defineThemedStyles(({ colors }) => ({
+  list: { gap: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.sm,
+    borderRadius: RADII.row,
+    backgroundColor: colors.insetBackground,
+  },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADII.control },
+  text: { flex: 1, gap: SPACING.xs },
+  timeRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+}));

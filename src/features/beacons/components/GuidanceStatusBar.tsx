@@ -1,17 +1,18 @@
 import type { Area } from '@yamabiko/schema';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { StatusLine } from '@/components/ui';
-import { usePermissionStatus } from '@/features/permissions/ui';
-import { useLocalizedStrings } from '@/i18n';
 
-import { BEACON_STRINGS } from '../strings';
+import { useGuidanceStatus } from '../hooks/useGuidanceStatus';
 
 export function GuidanceStatusBar({ area }: { area: Area }): ReactElement | null {
-  const strings = useLocalizedStrings(BEACON_STRINGS);
-  const statuses = [usePermissionStatus('bluetooth'), usePermissionStatus('location')];
-  if (!area.hasBeacons || statuses.every(({ state }) => state === 'granted')) return null;
-  return (
-    <StatusLine tone="warning" icon="notifications-off-outline" message={strings.unavailable} />
-  );
+  return area.hasBeacons ? <GuidanceStatusLine areaId={area.id} /> : null;
 }
+
+function GuidanceStatusLine({ areaId }: { areaId: string }): ReactElement {
+  return <StatusLine {...useGuidanceStatus(areaId)} style={styles.line} />;
+}
+
+// Without an action the line is not a touch target, and the map gets the spare height.
+const styles = StyleSheet.create({ line: { minHeight: 0 } });

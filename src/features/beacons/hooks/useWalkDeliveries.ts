@@ -3,9 +3,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useAppServices } from '@/context';
 
-import type { GuidanceDelivery } from '../services/guidanceService';
+import type { GuidanceDelivery } from '../domain/guidanceDelivery';
 
-/** The guidance received on one walk. */
+/** The guidance received on one walk, oldest first. */
 export function useWalkDeliveries(walkId: string | undefined): readonly GuidanceDelivery[] {
   return useStore(
     useAppServices().guidance.store,

@@ -1,55 +1,97 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { AppText, BannerCard, Icon, IconButton, Touchable } from '@/components/ui';
 import { useAppServices } from '@/context';
 import { useLocalizedStrings } from '@/i18n';
-import { ICON_SIZES, MAX_CONTENT_WIDTH, SPACING } from '@/theme';
+import {
+  defineThemedStyles,
+  ICON_SIZES,
+  MAX_CONTENT_WIDTH,
+  SPACING,
+  useThemedStyles,
+} from '@/theme';
 
 import { NOTIFICATION_STRINGS } from '../strings';
 
 /** The oldest queued message, above every screen. */
 export function InAppBanner(): ReactElement | null {
-  const { notifications } = useAppServices();
-  const banner = useStore(notifications.store, (state) => state.banners.at(0));
+  const styles = useThemedStyles(themedStyles);
   const strings = useLocalizedStrings(NOTIFICATION_STRINGS);
   const insets = useSafeAreaInsets();
+  const { notifications } = useAppServices();
+  const banners = useStore(notifications.store, (state) => state.banners);
+  const banner = banners.at(0);
+  const label = banner ? `${banner.title}. ${banner.body}` : '';
+
+  useEffect(() => {
+    if (label) AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
+
   if (!banner) return null;
   return (
-    <View style={[styles.container, { top: insets.top + SPACING.sm }]}>
+    <Animated.View
+      key={banner.id}
+      entering={FadeInUp}
+      style={[styles.container, { top: insets.top + SPACING.sm }]}
+    >
       <BannerCard role="alert" tone="accent" style={styles.card}>
-        <Touchable
-          aria-label={`${banner.title}. ${banner.body}`}
-          onPress={() => {
-            notifications.dismissBanner(banner.id);
-            notifications.setPendingTarget(banner.target);
-          }}
-          style={styles.message}
-        >
-          <Icon name="radio-outline" size={ICON_SIZES.header} color="onAction" />
-          <View style={styles.text}>
-            <AppText variant="rowTitle" color="onAction" numberOfLines={2}>
-              {banner.title}
+        <View style={styles.row}>
+          <Touchable
+            aria-label={label}
+            onPress={() => {
+              notifications.dismissBanner(banner.id);
+              notifications.setPendingTarget(banner.target);
+            }}
+            style={[styles.row, styles.message]}
+          >
+            <Icon
+              name={banner.target.screen === 'AreaMap' ? 'walk-outline' : 'radio-outline'}
+              size={ICON_SIZES.header}
+              color="onAction"
+            />
+            <View style={styles.text}>
+              <AppText variant="rowTitle" color="onAction" numberOfLines={2}>
+                {banner.title}
+              </AppText>
+              <AppText variant="detail" color="onAction" numberOfLines={3}>
+                {banner.body}
+              </AppText>
+            </View>
+          </Touchable>
+          <IconButton
+            icon="close"
+            color="onAction"
+            accessibilityLabel={strings.dismiss}
+            onPress={() => notifications.dismissBanner(banner.id)}
+            style={styles.closeButton}
+          />
+        </View>
+        {banners.length > 1 && (
+          <View style={[styles.row, styles.footer]}>
+            <AppText variant="detail" color="onAction" style={styles.text}>
+              {strings.formatQueuedCount(banners.length - 1)}
             </AppText>
-            <AppText variant="detail" color="onAction" numberOfLines={2}>
-              {banner.body}
-            </AppText>
+            <Touchable
+              aria-label={strings.dismissAll}
+              onPress={() => banners.forEach(({ id }) => notifications.dismissBanner(id))}
+              style={styles.footerButton}
+            >
+              <AppText variant="label" color="onAction">
+                {strings.dismissAll}
+              </AppText>
+            </Touchable>
           </View>
-        </Touchable>
-        <IconButton
-          icon="close"
-          color="onAction"
-          accessibilityLabel={strings.dismiss}
-          onPress={() => notifications.dismissBanner(banner.id)}
-        />
+        )}
       </BannerCard>
-    </View>
+    </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({
+const themedStyles = defineThemedStyles(({ colors }) => ({
   container: {
     position: 'absolute',
     left: SPACING.sm,
@@ -57,15 +99,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  card: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 0,
-    paddingVertical: SPACING.md,
-    paddingRight: SPACING.xs,
-  },
-  message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  card: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, gap: 0, padding: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  message: { flex: 1, gap: SPACING.md, paddingVertical: SPACING.md, paddingLeft: SPACING.lg },
   text: { flex: 1 },
-});
+  closeButton: { marginRight: SPACING.xs },
+  footer: {
+    paddingLeft: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.headerButtonBackground,
+  },
+  footerButton: { justifyContent: 'center', maxWidth: '60%', paddingHorizontal: SPACING.lg },
+}));

@@ -1,0 +1,45 @@
+/** Which beacons are monitored, and when. */
+import type { Beacon, BeaconMessage } from '@yamabiko/schema';
+
+import type { PackCatalog } from '@/features/content-pack';
+import { getExpiryTimeMs, type Walk } from '@/features/walk';
+
+import { getIdentityKey } from './beaconIdentity';
+
+export interface MonitoredBeacon extends Beacon {
+  message: BeaconMessage;
+}
+
+export interface Monitoring {
+  walkId: string;
+  expiresAtMs: number;
+  beaconsByIdentity: ReadonlyMap<string, MonitoredBeacon>;
+  /** The beacons that a position can also trigger. */
+  fallbackBeacons: readonly MonitoredBeacon[];
+}
+
+export interface MonitoringInputs {
+  walk: Walk | null;
+  catalog: PackCatalog | null;
+  isSettingOn: boolean;
+}
+
+/** Null unless a walk is active in an area with beacons, and the setting is on. */
+export function buildMonitoring({
+  walk,
+  catalog,
+  isSettingOn,
+}: MonitoringInputs): Monitoring | null {
+  if (!isSettingOn || walk?.status !== 'active' || !catalog?.getArea(walk.areaId)?.hasBeacons)
+    return null;
+  const beacons = catalog.listAreaBeacons(walk.areaId).flatMap((beacon) => {
+    const message = catalog.getMessage(beacon.messageId);
+    return message ? [{ ...beacon, message }] : [];
+  });
+  return {
+    walkId: walk.id,
+    expiresAtMs: getExpiryTimeMs(walk),
+    beaconsByIdentity: new Map(beacons.map((beacon) => [getIdentityKey(beacon), beacon])),
+    fallbackBeacons: beacons.filter(({ fallbackRadiusM = 0 }) => fallbackRadiusM > 0),
+  };
+}
