@@ -2,8 +2,17 @@ import { defineConfig } from '@playwright/test';
 
 import type { AppOptions } from './test/browser/fixtures';
 import { getChromiumLaunchOptions, PHONE_CONTEXT_OPTIONS } from './test/browser/fixtures/chromium';
+import { accessibilityInspector } from './test/screenshots/harness/accessibilityInspector';
+import type { StateInspector } from './test/screenshots/harness/stateInspector';
 
-export default defineConfig<AppOptions>({
+const scenarioFiles = {
+  testDir: 'test/screenshots',
+  testMatch: '*.screenshots.ts',
+  timeout: 600_000,
+};
+const packSource = process.env.CONTENT_DIRECTORY ? 'contentDirectory' : 'sample';
+
+export default defineConfig<AppOptions & { stateInspector: StateInspector }>({
   globalSetup: './test/browser/fixtures/globalSetup.ts',
   outputDir: 'build/test-results',
   fullyParallel: true,
@@ -19,12 +28,11 @@ export default defineConfig<AppOptions>({
   },
   projects: [
     { name: 'browser', testDir: 'test/browser', testMatch: '*.spec.ts' },
+    { name: 'screenshots', ...scenarioFiles, use: { packSource } },
     {
-      name: 'screenshots',
-      testDir: 'test/screenshots',
-      testMatch: '*.screenshots.ts',
-      timeout: 300_000,
-      use: { packSource: process.env.CONTENT_DIRECTORY ? 'contentDirectory' : 'sample' },
+      name: 'accessibility',
+      ...scenarioFiles,
+      use: { packSource, stateInspector: accessibilityInspector },
     },
   ],
 });

@@ -1,13 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import {
-  COLOR_SCHEMES,
-  LANGUAGES,
-  LOCALES,
-  VIEWPORT_NAMES,
-  VIEWPORT_SIZES,
-  type StateVariant,
-} from './matrix';
+import { COLOR_SCHEMES, LANGUAGES, LOCALES, VIEWPORT_SIZES, type StateVariant } from './matrix';
+import { setTextScale } from './setTextScale';
 import { screenshotInspector, type StateInspector } from './stateInspector';
 import { waitForStablePage } from './waitForStablePage';
 import { test as appTest, type AppFixtures } from '../../browser/fixtures';
@@ -33,14 +27,16 @@ async function inspectVariants(
   state: Pick<StateVariant, 'scenarioName' | 'stateName' | 'language'>,
 ): Promise<void> {
   const styleElement = await page.addStyleTag({ content: HIDDEN_HANDLE_STYLE });
-  for (const viewportName of VIEWPORT_NAMES) {
+  for (const viewportName of inspector.viewportNames) {
     await page.setViewportSize(VIEWPORT_SIZES[viewportName]);
+    await setTextScale(page, viewportName === 'largeText' ? 2 : 1);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await waitForStablePage(page);
       await inspector.inspectState(page, { ...state, colorScheme, viewportName });
     }
   }
+  await setTextScale(page, 1);
   await page.setViewportSize(VIEWPORT_SIZES.phone);
   await page.emulateMedia({ colorScheme: 'light' });
   await styleElement.evaluate((element) => element.parentNode?.removeChild(element));

@@ -5,6 +5,8 @@ export const VIEWPORT_SIZES = {
   small: { width: 320, height: 568 },
   phone: PHONE_CONTEXT_OPTIONS.viewport,
   tablet: { width: 820, height: 1180 },
+  /** With text at 200%. */
+  largeText: { width: 320, height: 700 },
 };
 
 export const LOCALES = { en: 'en-US', ja: 'ja-JP' };
@@ -31,4 +33,9 @@ function selectValues<Value extends string>(variableName: string, values: Value[
 
 export const LANGUAGES = selectValues('SCREENSHOT_LANGUAGES', ['en', 'ja']);
 export const COLOR_SCHEMES = selectValues('SCREENSHOT_SCHEMES', ['light', 'dark']);
-export const VIEWPORT_NAMES = selectValues('SCREENSHOT_VIEWPORTS', ['phone', 'small', 'tablet']);
+export const VIEWPORT_NAMES = selectValues('SCREENSHOT_VIEWPORTS', [
+  'phone',
+  'small',
+  'tablet',
+  'largeText',
+]);
