@@ -20,5 +20,6 @@ export interface Sound {
 
 export interface AudioPlayer {
   configureSession(options: { playsInSilentMode: boolean }): Promise<void>;
+  /** Starts loading. It takes no audio focus, and calls `onStatus` only after it has returned. */
   createSound(uri: string, onStatus: (status: SoundStatus) => void): Sound;
 }

@@ -6,3 +6,8 @@
 :root:not([data-layout='wide']) * {
   scrollbar-width: none;
 }
+
+/* A browser that takes over the touch to scroll would leave the slider's drag unfinished. */
+[role='slider'] {
+  touch-action: none;
+}

@@ -13,7 +13,8 @@ function createSound(uri: string, onStatus: (status: SoundStatus) => void): Soun
     wasFinished = status.didJustFinish;
     onStatus({
       isLoaded: status.isLoaded,
-      isPlaying: status.playing,
+      // A browser's status says paused during a seek, although playback continues.
+      isPlaying: status.playing || player.playing,
       positionSec: status.currentTime,
       didFinish,
       errorMessage: status.error ?? null,

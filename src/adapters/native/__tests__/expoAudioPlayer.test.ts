@@ -6,14 +6,17 @@ jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync
 
 function createSound() {
   const calls = [];
-  const player = { addListener: jest.fn(() => ({ remove: () => calls.push(['removeListener']) })) };
+  const player = {
+    playing: false,
+    addListener: jest.fn(() => ({ remove: () => calls.push(['removeListener']) })),
+  };
   for (const name of ['play', 'pause', 'seekTo', 'setPlaybackRate', 'remove', 'release']) {
     player[name] = (...parameters) => calls.push([name, ...parameters]);
   }
   createAudioPlayer.mockReturnValue(player);
   const onStatus = jest.fn();
   const sound = createExpoAudioPlayer().createSound('file:///call.mp3', onStatus);
-  return { sound, calls, onStatus, emitStatus: player.addListener.mock.lastCall[1] };
+  return { player, sound, calls, onStatus, emitStatus: player.addListener.mock.lastCall[1] };
 }
 
 test.each([true, false])(
@@ -54,6 +57,13 @@ test('reports each end of the file once', () => {
     false,
     true,
   ]);
+});
+
+test('reports playback as continuing during a seek', () => {
+  const { player, onStatus, emitStatus } = createSound();
+  player.playing = true;
+  emitStatus({ playing: false });
+  expect(onStatus.mock.lastCall[0].isPlaying).toBe(true);
 });
 
 test('reports a decoding error', () => {

@@ -1,43 +1,42 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { Call } from '@yamabiko/schema';
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, Card } from '@/components/ui';
+import { Card } from '@/components/ui';
 import { useAppServices } from '@/context';
-import { localizeField, useLanguage, useLocalizedStrings } from '@/i18n';
-import { runDetached } from '@/utils';
+import { SPACING } from '@/theme';
 
-import { CALL_STRINGS } from '../strings';
+import { CallRow } from './CallRow';
+import { CallTimeline } from './CallTimeline';
+import { PlaybackNote } from './PlaybackNote';
+import { TransportControls } from './TransportControls';
+import { useOpenCalls } from '../hooks/useOpenCalls';
 
+/** The player for one bird. `calls` is not empty, and keeps its identity between renders. */
 export function CallPlayerCard({ calls }: { calls: readonly Call[] }): ReactElement {
-  const { callPlayer } = useAppServices();
-  const { playingCallId } = useStore(callPlayer.store);
-  const strings = useLocalizedStrings(CALL_STRINGS);
-  const language = useLanguage();
-  useFocusEffect(useCallback(() => callPlayer.stopPlayback, [callPlayer]));
+  const selectedCall = useStore(
+    useAppServices().callPlayer.store,
+    (state) => calls.find((call) => call === state.selectedCall) ?? calls[0],
+  );
+  useOpenCalls(calls);
   return (
-    <Card title={strings.calls}>
-      {calls.map((call) => {
-        const label = localizeField(call, 'label', language);
-        return call.id === playingCallId ? (
-          <Button
-            key={call.id}
-            icon="pause"
-            label={label}
-            accessibilityLabel={strings.formatPauseLabel(label)}
-            onPress={callPlayer.stopPlayback}
-          />
-        ) : (
-          <Button
-            key={call.id}
-            icon="play"
-            label={label}
-            accessibilityLabel={strings.formatPlayLabel(label)}
-            onPress={() => runDetached('playCall', callPlayer.playCall(call))}
-          />
-        );
-      })}
+    <Card style={styles.card}>
+      <TransportControls call={selectedCall} />
+      <View>
+        <CallTimeline key={selectedCall.id} call={selectedCall} />
+        <PlaybackNote />
+      </View>
+      <View style={styles.list}>
+        {calls.map((call) => (
+          <CallRow key={call.id} call={call} isSelected={call === selectedCall} />
+        ))}
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  list: { marginHorizontal: -SPACING.md },
+});

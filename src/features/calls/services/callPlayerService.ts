@@ -1,56 +1,156 @@
-/** Plays one call at a time. */
+/** Owns the app's only sound, and decides when it starts and stops. */
 import type { Call } from '@yamabiko/schema';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { AppAdapters, Sound } from '@/adapters';
+import type { AppAdapters, Unsubscribe } from '@/adapters';
 import type { ContentPackService } from '@/features/content-pack';
 import type { PreferencesService } from '@/preferences';
+import { reportError } from '@/utils';
 
-export interface CallPlayerService {
-  store: StoreApi<{ playingCallId: string | null }>;
-  playCall(call: Call): Promise<void>;
-  stopPlayback(): void;
+import { type CallPlayback, createCallPlayback, type PlaybackDependencies } from './callPlayback';
+import { clampSeekPosition } from '../domain/timeline';
+
+/**
+ * Neither platform reports silent mode. iOS plays without sound, so it is `possible` after any play
+ * request that respects it. Android does not start, which makes it `detected`.
+ */
+type SilentModeHint = 'none' | 'possible' | 'detected';
+
+interface CallPlayerState {
+  selectedCall: Call | null;
+  /** What the player reports, never what was requested. */
+  isPlaying: boolean;
+  positionSec: number;
+  playbackRate: number;
+  failedCallIds: readonly string[];
+  silentModeHint: SilentModeHint;
 }
 
-interface CallPlayerDependencies extends Pick<AppAdapters, 'audioPlayer' | 'packFileStore'> {
+export interface CallPlayerService {
+  store: StoreApi<CallPlayerState>;
+  /**
+   * Makes `calls` the only playable ones and preloads one, until the returned function is called.
+   * `isReturnVisit` keeps the selection and the speed, and suppresses autoplay.
+   */
+  openCalls(calls: readonly Call[], options: { isReturnVisit: boolean }): Unsubscribe;
+  /** Resumes the selected call, or starts another from 0:00. */
+  playCall(call: Call): void;
+  pausePlayback(): void;
+  seekTo(positionSec: number): void;
+  setPlaybackRate(playbackRate: number): void;
+}
+
+interface CallPlayerDependencies extends PlaybackDependencies, Pick<AppAdapters, 'appLifecycle'> {
   contentPack: ContentPackService;
   preferences: PreferencesService;
 }
 
-export function createCallPlayerService({
-  audioPlayer,
-  contentPack,
-  packFileStore,
-  preferences,
-}: CallPlayerDependencies): CallPlayerService {
-  const store = createStore<{ playingCallId: string | null }>(() => ({ playingCallId: null }));
-  let sound: Sound | null = null;
-  let generation = 0;
+const STOPPED_STATE = { isPlaying: false, positionSec: 0, silentModeHint: 'none' } as const;
+const INITIAL_STATE: CallPlayerState = {
+  ...STOPPED_STATE,
+  selectedCall: null,
+  playbackRate: 1,
+  failedCallIds: [],
+};
+
+export function createCallPlayerService(dependencies: CallPlayerDependencies): CallPlayerService {
+  const { appLifecycle, contentPack, preferences } = dependencies;
+  const store = createStore(() => INITIAL_STATE);
+  let currentVisit: { calls: readonly Call[] } | null = null;
+  let playback: CallPlayback | null = null;
 
   function stopPlayback(): void {
-    generation += 1;
-    sound?.release();
-    sound = null;
-    store.setState({ playingCallId: null });
+    playback?.release();
+    playback = null;
+    store.setState(STOPPED_STATE);
   }
+
+  function resetPlayer(): void {
+    stopPlayback();
+    store.setState(INITIAL_STATE);
+  }
+
+  function setCallFailure(callId: string, hasFailed: boolean): void {
+    const { failedCallIds } = store.getState();
+    if (failedCallIds.includes(callId) === hasFailed) return;
+    const otherIds = failedCallIds.filter((id) => id !== callId);
+    store.setState({ failedCallIds: hasFailed ? [...otherIds, callId] : otherIds });
+  }
+
+  function replaceHint(currentHint: SilentModeHint, nextHint: SilentModeHint): void {
+    if (store.getState().silentModeHint === currentHint)
+      store.setState({ silentModeHint: nextHint });
+  }
+
+  /** Selects `call` and returns its playback, or null when its screen is not in front. */
+  function loadCall(call: Call): CallPlayback | null {
+    const { catalog } = contentPack.store.getState();
+    const { selectedCall, playbackRate } = store.getState();
+    const isVisible = currentVisit?.calls.includes(call) && appLifecycle.getState() === 'active';
+    if (!catalog || !isVisible) return null;
+    if (playback && call === selectedCall) return playback;
+
+    stopPlayback();
+    store.setState({ selectedCall: call });
+    playback = createCallPlayback(dependencies, catalog.getStorePath(call.localPath), {
+      onLoad: () => setCallFailure(call.id, false),
+      onProgress(progress): void {
+        store.setState(progress);
+        if (progress.isPlaying) replaceHint('detected', 'possible');
+      },
+      onPlayIgnored: () => replaceHint('possible', 'detected'),
+      onFailure(error): void {
+        reportError('playCall', error);
+        stopPlayback();
+        setCallFailure(call.id, true);
+      },
+    });
+    playback.setPlaybackRate(playbackRate);
+    return playback;
+  }
+
+  function playCall(call: Call): void {
+    const callPlayback = loadCall(call);
+    if (!callPlayback) return;
+    const playsInSilentMode = preferences.store.getState().audioAutoplay;
+    if (!playsInSilentMode) replaceHint('none', 'possible');
+    callPlayback.play({ playsInSilentMode });
+  }
+
+  appLifecycle.subscribe((state) => state === 'background' && stopPlayback());
+  contentPack.store.subscribe(
+    (state, previous) => state.catalog !== previous.catalog && resetPlayer(),
+  );
 
   return {
     store,
-    stopPlayback,
-    async playCall(call): Promise<void> {
-      stopPlayback();
-      const requestGeneration = generation;
-      const { catalog } = contentPack.store.getState();
-      if (!catalog) return;
-      await audioPlayer.configureSession({
-        playsInSilentMode: preferences.store.getState().audioAutoplay,
-      });
-      const uri = await packFileStore.resolveUri(catalog.getStorePath(call.localPath));
-      if (requestGeneration !== generation) return;
-      sound = audioPlayer.createSound(uri, ({ isPlaying }) =>
-        store.setState({ playingCallId: isPlaying ? call.id : null }),
+    openCalls(calls, { isReturnVisit }): Unsubscribe {
+      const visit = { calls };
+      currentVisit = visit;
+      const retainedCall = calls.find(
+        (call) => isReturnVisit && call === store.getState().selectedCall,
       );
-      sound.play();
+      if (retainedCall) stopPlayback();
+      else resetPlayer();
+      loadCall(retainedCall ?? calls[0]);
+      if (!isReturnVisit && preferences.store.getState().audioAutoplay) playCall(calls[0]);
+      return () => {
+        // A new screen can gain focus before the previous one is told that it lost it.
+        if (currentVisit !== visit) return;
+        currentVisit = null;
+        stopPlayback();
+      };
+    },
+    playCall,
+    pausePlayback: () => playback?.pause(),
+    seekTo(positionSec): void {
+      const { selectedCall } = store.getState();
+      if (!selectedCall) return;
+      loadCall(selectedCall)?.seekTo(clampSeekPosition(positionSec, selectedCall.durationSec));
+    },
+    setPlaybackRate(playbackRate): void {
+      store.setState({ playbackRate });
+      playback?.setPlaybackRate(playbackRate);
     },
   };
 }

@@ -1,0 +1,120 @@
+import { Image } from 'expo-image';
+import { memo, type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui';
+import { useMediaUri } from '@/features/content-pack/ui';
+import { defineThemedStyles, RADII, SPACING, TEXT_STYLES, useThemedStyles } from '@/theme';
+
+import { getVisibleWindow, listFrequencyTicksKhz } from '../domain/timeline';
+
+const PANEL_HEIGHT = 112;
+const PLAYHEAD_WIDTH = 2;
+const TICK_LABEL_HEIGHT = TEXT_STYLES.caption.lineHeight;
+
+interface SpectrogramProps {
+  localPath: string;
+  durationSec: number;
+  positionSec: number;
+  /** Receives the time of the note that was tapped. */
+  onSeek(positionSec: number): void;
+}
+
+const SpectrogramImage = memo(function SpectrogramImage({
+  localPath,
+}: Pick<SpectrogramProps, 'localPath'>): ReactElement {
+  return (
+    <Image
+      source={useMediaUri(localPath)}
+      alt=""
+      cachePolicy="memory"
+      contentFit="fill"
+      style={StyleSheet.absoluteFill}
+    />
+  );
+});
+
+/** Hidden from screen readers, which seek with the progress bar. */
+export function Spectrogram({
+  localPath,
+  durationSec,
+  positionSec,
+  onSeek,
+}: SpectrogramProps): ReactElement {
+  const styles = useThemedStyles(themedStyles);
+  const [panelWidth, setPanelWidth] = useState(0);
+  const { startSec, lengthSec } = getVisibleWindow(positionSec, durationSec);
+  const widthPerSec = panelWidth / lengthSec;
+  return (
+    <View
+      aria-hidden
+      testID="spectrogram"
+      onLayout={({ nativeEvent }) => setPanelWidth(nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => panelWidth > 0}
+      onResponderRelease={({ nativeEvent }) =>
+        onSeek(startSec + nativeEvent.locationX / widthPerSec)
+      }
+      style={styles.panel}
+    >
+      <View
+        style={{
+          width: `${(100 * durationSec) / lengthSec}%`,
+          height: PANEL_HEIGHT,
+          transform: [{ translateX: -startSec * widthPerSec }],
+        }}
+      >
+        <SpectrogramImage localPath={localPath} />
+      </View>
+      <View
+        testID="playhead"
+        style={[
+          styles.playhead,
+          { transform: [{ translateX: (positionSec - startSec) * widthPerSec }] },
+        ]}
+      />
+    </View>
+  );
+}
+
+/** Stands to the left of `Spectrogram`. The unit takes the position of 0. */
+export function FrequencyAxis({ maxFrequencyHz }: { maxFrequencyHz: number }): ReactElement {
+  const styles = useThemedStyles(themedStyles);
+  return (
+    <View aria-hidden style={styles.axis}>
+      {[...listFrequencyTicksKhz(maxFrequencyHz), 'kHz'].map((label) => (
+        <View key={label} style={styles.tick}>
+          <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
+            {label}
+          </AppText>
+          <View style={styles.tickMark} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const themedStyles = defineThemedStyles(({ colors }) => ({
+  panel: {
+    height: PANEL_HEIGHT,
+    overflow: 'hidden',
+    pointerEvents: 'box-only',
+    borderTopRightRadius: RADII.tag,
+    borderBottomRightRadius: RADII.tag,
+    backgroundColor: colors.headerBackground,
+  },
+  playhead: {
+    position: 'absolute',
+    left: -PLAYHEAD_WIDTH / 2,
+    width: PLAYHEAD_WIDTH,
+    height: PANEL_HEIGHT,
+    backgroundColor: colors.onPhoto,
+  },
+  axis: {
+    height: PANEL_HEIGHT + TICK_LABEL_HEIGHT - 1,
+    marginTop: (1 - TICK_LABEL_HEIGHT) / 2,
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  tick: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs / 2 },
+  tickMark: { width: SPACING.xs, height: 1, backgroundColor: colors.secondaryText },
+}));
