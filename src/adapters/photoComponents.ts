@@ -12,7 +12,9 @@ export interface PhotoPagerProps {
 /** A full-screen viewer with zoom. It is visible while it is mounted. */
 export interface PhotoViewerProps {
   uris: readonly string[];
+  /** Read once, when the viewer opens. */
   initialIndex: number;
+  onIndexChange(photoIndex: number): void;
   onClose(): void;
   renderHeader(photoIndex: number): ReactElement;
   renderFooter(photoIndex: number): ReactElement;

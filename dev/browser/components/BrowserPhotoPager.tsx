@@ -1,5 +1,6 @@
 import {
   type CSSProperties,
+  type PointerEvent,
   type ReactElement,
   type UIEvent,
   useLayoutEffect,
@@ -9,12 +10,17 @@ import { View } from 'react-native';
 
 import type { PhotoPagerProps } from '@/adapters';
 
+const SNAP_TYPE = 'x mandatory';
+const DRAG_THRESHOLD_PX = 6;
+const PAGE_TURN_THRESHOLD_PX = 40;
+
 const SCROLLER_STYLE: CSSProperties = {
   position: 'absolute',
   inset: 0,
   display: 'flex',
   overflow: 'auto hidden',
-  scrollSnapType: 'x mandatory',
+  scrollSnapType: SNAP_TYPE,
+  userSelect: 'none',
   scrollbarWidth: 'none',
 };
 
@@ -28,7 +34,7 @@ const PAGE_STYLE: CSSProperties = {
   scrollSnapStop: 'always',
 };
 
-/** Pages with CSS scroll snapping: by touch, trackpad or arrow keys. */
+/** Pages with CSS scroll snapping for touch and trackpads, and follows a mouse drag itself. */
 export function BrowserPhotoPager({
   children,
   pageIndex,
@@ -36,6 +42,7 @@ export function BrowserPhotoPager({
   style,
 }: PhotoPagerProps): ReactElement {
   const scrollerRef = useRef<HTMLDivElement>(null);
+  const dragRef = useRef<{ startX: number; isMoving: boolean } | null>(null);
 
   useLayoutEffect(() => {
     const scroller = scrollerRef.current;
@@ -46,9 +53,48 @@ export function BrowserPhotoPager({
   }, [pageIndex]);
 
   function reportPageIndex({ currentTarget }: UIEvent<HTMLDivElement>): void {
-    if (currentTarget.clientWidth === 0) return;
-    const visibleIndex = Math.round(currentTarget.scrollLeft / currentTarget.clientWidth);
+    if (currentTarget.clientWidth === 0 || dragRef.current?.isMoving) return;
+    const pageOffset = currentTarget.scrollLeft / currentTarget.clientWidth;
+    const visibleIndex = Math.round(pageOffset);
+    // The last move of a drag ends its scroll between two pages, after the button is released.
+    if (Math.abs(pageOffset - visibleIndex) > 0.01) return;
+    currentTarget.style.scrollSnapType = SNAP_TYPE;
     if (visibleIndex !== pageIndex) onPageIndexChange(visibleIndex);
+  }
+
+  function startDrag({ pointerType, button, clientX }: PointerEvent): void {
+    const isMouseDrag = pointerType === 'mouse' && button === 0;
+    dragRef.current = isMouseDrag ? { startX: clientX, isMoving: false } : null;
+  }
+
+  function followDrag({
+    buttons,
+    clientX,
+    currentTarget,
+    pointerId,
+  }: PointerEvent<HTMLDivElement>): void {
+    const drag = dragRef.current;
+    if (!drag || buttons === 0) return;
+    const distancePx = drag.startX - clientX;
+    drag.isMoving ||= Math.abs(distancePx) > DRAG_THRESHOLD_PX;
+    if (!drag.isMoving) return;
+    // The capture also keeps the click that ends the drag from reaching the page.
+    currentTarget.setPointerCapture(pointerId);
+    currentTarget.style.scrollSnapType = 'none';
+    currentTarget.scrollTo({
+      left: pageIndex * currentTarget.clientWidth + distancePx,
+      behavior: 'instant',
+    });
+  }
+
+  function finishDrag({ clientX, currentTarget }: PointerEvent<HTMLDivElement>): void {
+    const drag = dragRef.current;
+    dragRef.current = null;
+    if (!drag?.isMoving) return;
+    const distancePx = drag.startX - clientX;
+    const step = Math.abs(distancePx) > PAGE_TURN_THRESHOLD_PX ? Math.sign(distancePx) : 0;
+    if (step !== 0 && children[pageIndex + step]) onPageIndexChange(pageIndex + step);
+    else currentTarget.scrollTo({ left: pageIndex * currentTarget.clientWidth });
   }
 
   return (
@@ -56,7 +102,12 @@ export function BrowserPhotoPager({
       <div
         ref={scrollerRef}
         data-testid="photo-pager"
+        tabIndex={0}
         style={SCROLLER_STYLE}
+        onPointerDown={startDrag}
+        onPointerMove={followDrag}
+        onPointerUp={finishDrag}
+        onDragStart={(event) => event.preventDefault()}
         // eslint-disable-next-line react/no-unknown-property -- React 19 supports it; the rule does not list it.
         onScrollEnd={reportPageIndex}
       >

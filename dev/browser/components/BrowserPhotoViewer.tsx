@@ -1,61 +1,53 @@
-import { type MouseEvent, type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 
 import type { PhotoViewerProps } from '@/adapters';
+import { defineStrings, useLocalizedStrings } from '@/i18n';
 
 import { BrowserPhotoPager } from './BrowserPhotoPager';
+import { BrowserPhotoZoom } from './BrowserPhotoZoom';
 
-const ZOOM_SCALE = 2.5;
-
-/** A click toggles the zoom, and the zoomed photo pans with the pointer. */
-function ZoomablePhoto({ uri }: { uri: string }): ReactElement {
-  const [zoomOrigin, setZoomOrigin] = useState<string | null>(null);
-  const zoomAtPointer = (event: MouseEvent): void =>
-    setZoomOrigin(`${event.clientX}px ${event.clientY}px`);
-  return (
-    <div
-      onClick={zoomOrigin ? () => setZoomOrigin(null) : zoomAtPointer}
-      onPointerMove={zoomOrigin ? zoomAtPointer : undefined}
-      style={{
-        height: '100%',
-        overflow: 'hidden',
-        cursor: zoomOrigin ? 'zoom-out' : 'zoom-in',
-        touchAction: zoomOrigin ? 'none' : 'auto',
-      }}
-    >
-      <img
-        src={uri}
-        alt=""
-        draggable={false}
-        style={{
-          width: '100%',
-          height: '100%',
-          objectFit: 'contain',
-          transform: `scale(${zoomOrigin ? ZOOM_SCALE : 1})`,
-          transformOrigin: zoomOrigin ?? 'center',
-        }}
-      />
-    </div>
-  );
-}
+const DIALOG_LABEL = defineStrings({ en: 'Photos', ja: '写真' });
+const STEPS_BY_KEY: Partial<Record<string, number>> = { ArrowLeft: -1, ArrowRight: 1 };
 
 export function BrowserPhotoViewer({
   uris,
   initialIndex,
+  onIndexChange,
   onClose,
   renderHeader,
   renderFooter,
 }: PhotoViewerProps): ReactElement {
+  const dialogLabel = useLocalizedStrings(DIALOG_LABEL);
   const [photoIndex, setPhotoIndex] = useState(initialIndex);
+
+  function showPhoto(index: number): void {
+    setPhotoIndex(index);
+    onIndexChange(index);
+  }
+
+  const handleKeyDown = useEffectEvent((event: KeyboardEvent): void => {
+    const step = STEPS_BY_KEY[event.key];
+    if (!step) return;
+    event.preventDefault();
+    if (uris[photoIndex + step]) showPhoto(photoIndex + step);
+  });
+
+  useEffect(() => {
+    document.addEventListener('keydown', handleKeyDown);
+    return () => document.removeEventListener('keydown', handleKeyDown);
+  }, []);
+
   return (
-    <Modal transparent onRequestClose={onClose}>
-      <BrowserPhotoPager
-        pageIndex={photoIndex}
-        onPageIndexChange={setPhotoIndex}
-        style={styles.pager}
-      >
+    <Modal aria-label={dialogLabel} transparent onRequestClose={onClose}>
+      <BrowserPhotoPager pageIndex={photoIndex} onPageIndexChange={showPhoto} style={styles.pager}>
         {uris.map((uri, index) => (
-          <ZoomablePhoto key={index} uri={uri} />
+          <BrowserPhotoZoom
+            key={index}
+            uri={uri}
+            isVisible={index === photoIndex}
+            onDismiss={onClose}
+          />
         ))}
       </BrowserPhotoPager>
       <View style={styles.header}>{renderHeader(photoIndex)}</View>

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useMemo } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import ImageViewing from 'react-native-image-viewing';
 
 import type { PhotoViewerProps } from '../../photoComponents';
@@ -10,10 +10,13 @@ interface OverlayProps {
 export function PhotoViewer({
   uris,
   initialIndex,
+  onIndexChange,
   onClose,
   renderHeader,
   renderFooter,
 }: PhotoViewerProps): ReactElement {
+  // The library remounts its modal whenever `imageIndex` changes.
+  const [openingIndex] = useState(initialIndex);
   const images = useMemo(() => uris.map((uri) => ({ uri })), [uris]);
   const Header = useCallback(
     ({ imageIndex }: OverlayProps) => renderHeader(imageIndex),
@@ -27,7 +30,8 @@ export function PhotoViewer({
     <ImageViewing
       visible
       images={images}
-      imageIndex={initialIndex}
+      imageIndex={openingIndex}
+      onImageIndexChange={onIndexChange}
       keyExtractor={(_image, index) => String(index)}
       onRequestClose={onClose}
       HeaderComponent={Header}

@@ -1,33 +1,50 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText, Card, Screen, ScrollPage } from '@/components/ui';
-import { CallPlayerCard } from '@/features/calls/ui';
+import { EmptyState, Screen } from '@/components/ui';
 import { getSpeciesName } from '@/features/content-pack';
-import { SpeciesPhoto, useCatalog } from '@/features/content-pack/ui';
-import { localizeField, useLanguage } from '@/i18n';
+import { DownloadPrompt, useCatalog } from '@/features/content-pack/ui';
+import { useLanguage } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/routes';
-import { RADII } from '@/theme';
 
-export function SpeciesDetailScreen({ route }: RootScreenProps<'SpeciesDetail'>): ReactElement {
+import { SpeciesActionBar } from '../components/SpeciesActionBar';
+import { SpeciesPage } from '../components/SpeciesPage';
+import { SPECIES_DETAIL_STRINGS } from '../strings';
+
+export function SpeciesDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'SpeciesDetail'>): ReactElement {
+  const { speciesId, listedSpeciesIds = [] } = route.params;
   const language = useLanguage();
+  const strings = SPECIES_DETAIL_STRINGS[language];
   const catalog = useCatalog();
-  const species = catalog?.getSpecies(route.params.speciesId);
-  const calls = species?.callIds.flatMap((callId) => catalog?.getCall(callId) ?? []) ?? [];
+  const species = catalog?.getSpecies(speciesId);
+
+  if (!catalog || !species) {
+    return (
+      <Screen title={strings.guide} hasBackButton>
+        {catalog ? (
+          <EmptyState
+            illustration="notFound"
+            title={strings.notFound}
+            message={strings.notFoundDetail}
+          />
+        ) : (
+          <DownloadPrompt title={strings.downloadPrompt} />
+        )}
+      </Screen>
+    );
+  }
+
   return (
-    <Screen title={species ? getSpeciesName(species, language) : ''} hasBackButton>
-      {species && (
-        <ScrollPage>
-          <SpeciesPhoto species={species} isThumbnail={false} style={styles.photo} />
-          {calls.length > 0 && <CallPlayerCard calls={calls} />}
-          <Card>
-            <AppText variant="scientific">{species.scientificName}</AppText>
-            <AppText>{localizeField(species, 'description', language)}</AppText>
-          </Card>
-        </ScrollPage>
-      )}
+    <Screen title={getSpeciesName(species, language)} hasBackButton>
+      <SpeciesPage key={speciesId} catalog={catalog} species={species} />
+      <SpeciesActionBar
+        species={species}
+        listedSpecies={listedSpeciesIds.flatMap((id) => catalog.getSpecies(id) ?? [])}
+        onSelectSpecies={({ id }) => navigation.setParams({ speciesId: id })}
+        onMarkAsSeen={() => navigation.navigate('SightingForm', { speciesId })}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ photo: { aspectRatio: 4 / 3, borderRadius: RADII.card } });

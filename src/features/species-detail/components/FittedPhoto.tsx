@@ -1,0 +1,77 @@
+import type { Photo } from '@yamabiko/schema';
+import { Image } from 'expo-image';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon } from '@/components/ui';
+import { useMediaUri } from '@/features/content-pack/ui';
+import { useLocalizedStrings } from '@/i18n';
+import { defineThemedStyles, ICON_SIZES, SPACING, useThemedStyles } from '@/theme';
+
+import { fitPhotoToFrame } from '../domain/photoFit';
+import { SPECIES_DETAIL_STRINGS } from '../strings';
+
+const BACKDROP_BLUR_RADIUS = 24;
+
+/** One carousel page. A photo of another shape is shown whole, over a blurred copy of itself. */
+export function FittedPhoto({ photo }: { photo: Photo }): ReactElement {
+  const styles = useThemedStyles(themedStyles);
+  const strings = useLocalizedStrings(SPECIES_DETAIL_STRINGS);
+  const uri = useMediaUri(photo.localPath);
+  const thumbnailUri = useMediaUri(photo.thumbnailPath ?? photo.localPath);
+  const [loadedSize, setLoadedSize] = useState<{ width: number; height: number }>();
+  const [hasFailed, setHasFailed] = useState(false);
+  const { widthPercent, heightPercent } = fitPhotoToFrame(
+    loadedSize ?? { width: photo.widthPx, height: photo.heightPx },
+  );
+
+  if (hasFailed) {
+    return (
+      <View style={styles.frame}>
+        <Icon name="image-outline" size={ICON_SIZES.large} color="actionText" />
+        <AppText variant="detail" isCentered>
+          {strings.photoFailed}
+        </AppText>
+      </View>
+    );
+  }
+
+  return (
+    <View aria-hidden style={styles.frame}>
+      {widthPercent !== heightPercent && (
+        <Image
+          source={thumbnailUri}
+          alt=""
+          cachePolicy="memory"
+          blurRadius={BACKDROP_BLUR_RADIUS}
+          style={[StyleSheet.absoluteFill, styles.backdrop, loadedSize && styles.paper]}
+        />
+      )}
+      <Image
+        source={uri}
+        alt=""
+        cachePolicy="memory"
+        onLoad={({ source }) => setLoadedSize(source)}
+        onError={() => setHasFailed(true)}
+        style={[
+          loadedSize && styles.paper,
+          { width: `${widthPercent}%`, height: `${heightPercent}%` },
+        ]}
+      />
+    </View>
+  );
+}
+
+const themedStyles = defineThemedStyles(({ colors }) => ({
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    overflow: 'hidden',
+  },
+  // The enlargement moves the blur's faded edge out of the frame.
+  backdrop: { opacity: 0.75, transform: [{ scale: 1.3 }] },
+  // An image with transparency is drawn for white paper. Before the load, white would flash.
+  paper: { backgroundColor: colors.onPhoto },
+}));
