@@ -24,8 +24,16 @@ const environmentSchema = z.object({
   HOST: z.string().default('localhost'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().optional(),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .refine(isAddressList, 'expected comma-separated IP addresses or CIDR ranges')
+    .optional(),
 });
+
+function isAddressList(text: string): boolean {
+  const addressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+  return text.split(',').every((address) => addressSchema.safeParse(address.trim()).success);
+}
 
 function isDirectory(path: string): boolean {
   return statSync(path, { throwIfNoEntry: false })?.isDirectory() ?? false;

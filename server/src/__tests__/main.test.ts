@@ -22,6 +22,7 @@ it.each([
   ['PACK_DIRECTORY', '/nonexistent'],
   ['PORT', 'http'],
   ['RATE_LIMIT_PER_MINUTE', '0'],
+  ['TRUSTED_PROXIES', '127.0.0.1, proxy'],
 ])('rejects %s=%s', (name, value) => {
   const environment = { DATABASE_URL: 'postgresql:///park', PACK_DIRECTORY: '.', [name]: value };
 
