@@ -7,4 +7,9 @@ export const CREATE_SURVEY_RESPONSES = `
     attempts INTEGER NOT NULL,
     next_attempt_at_ms INTEGER NOT NULL
   );
+
+  CREATE TABLE survey_draft (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    answers_json TEXT NOT NULL
+  );
 `;
