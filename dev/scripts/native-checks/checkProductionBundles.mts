@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { runTool } from './runTool.mts';
+import { collectLicences } from '../licences/collectLicences';
 
 const PLATFORMS = ['ios', 'android'];
 const HERMES_MAGIC_HEX = 'c61fbc03c103191f';
@@ -15,6 +16,14 @@ const EXPECTED_SOURCES = [
 ];
 const NON_PRODUCTION_SOURCE =
   /^\/(dev|test|bench|server|pack-builder)\/|\/__tests__\/|\/node_modules\/(leaflet|react-native-web|sql\.js)\//;
+
+function listPackagesWithoutNotice(sources: string[]): string[] {
+  const listedNames = new Set(collectLicences().libraries.map(({ name }) => name));
+  const bundledNames = sources.flatMap(
+    (source) => /.*\/node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(source)?.[1] ?? [],
+  );
+  return [...new Set(bundledNames)].filter((name) => !listedNames.has(name));
+}
 
 export async function checkProductionBundles(outputDirectory: string): Promise<void> {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
@@ -46,6 +55,11 @@ export async function checkProductionBundles(outputDirectory: string): Promise<v
     assert.ok(
       !unexpectedSources,
       `the ${platform} bundle contains non-production modules: ${unexpectedSources}`,
+    );
+    const missingNames = listPackagesWithoutNotice(sources).join(', ');
+    assert.ok(
+      !missingNames,
+      `the licence list lacks packages of the ${platform} bundle: ${missingNames}`,
     );
   }
 }

@@ -1,1 +1,3 @@
+export { LicencesScreen } from './screens/LicencesScreen';
+export { MediaCreditsScreen } from './screens/MediaCreditsScreen';
 export { SettingsScreen } from './screens/SettingsScreen';

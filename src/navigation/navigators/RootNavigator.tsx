@@ -10,7 +10,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { BeaconCheckScreen, NotificationDetailScreen } from '@/features/beacons/ui';
 import { useNotificationNavigation } from '@/features/notifications/ui';
 import { OnboardingScreen } from '@/features/onboarding/ui';
-import { SettingsScreen } from '@/features/settings/ui';
+import { LicencesScreen, MediaCreditsScreen, SettingsScreen } from '@/features/settings/ui';
 import { SightingFormScreen } from '@/features/sightings/ui';
 import { SpeciesDetailScreen } from '@/features/species-detail/ui';
 import { QuestionnaireScreen } from '@/features/survey/ui';
@@ -61,6 +61,8 @@ export function RootNavigator(): ReactElement {
             <RootStack.Screen name="NotificationDetail" component={NotificationDetailScreen} />
             <RootStack.Screen name="Questionnaire" component={QuestionnaireScreen} />
             <RootStack.Screen name="Settings" component={SettingsScreen} />
+            <RootStack.Screen name="MediaCredits" component={MediaCreditsScreen} />
+            <RootStack.Screen name="Licences" component={LicencesScreen} />
             <RootStack.Screen name="BeaconCheck" component={BeaconCheckScreen} />
             <RootStack.Screen
               name="SightingForm"

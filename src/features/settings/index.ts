@@ -1,0 +1,1 @@
+export type { LicenceNotice, LicenceNotices } from './domain/licenceNotice';
