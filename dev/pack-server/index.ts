@@ -1,10 +1,10 @@
 /** A small fixed pack for tests, and factories for packs of any size. */
-export { createZipArchive, writePackDirectory } from '@yamabiko/pack-builder/publishing';
-export type { PublishedPack } from '@yamabiko/pack-builder/publishing';
+export { createZipArchive } from '@yamabiko/pack-builder/publishing';
 
 export { FIXED_PACK_CONTENT } from './fixedPackContent';
 export { generatePng, generateWav } from './generatedMedia';
-export { buildPackFiles, buildPublishedPack } from './publishedPack';
+export { buildPackFiles, buildPublishedPack, writePackDirectory } from './publishedPack';
+export type { PublishedPack } from './publishedPack';
 export {
   BEACON_UUID,
   buildArea,

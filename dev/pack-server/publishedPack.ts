@@ -1,13 +1,26 @@
 import {
-  assemblePublishedPack,
-  buildPackParts,
+  buildManifest,
+  computeDigest,
+  createPartArchive,
+  createZipArchive,
+  groupIntoParts,
+  listArchiveUrls,
+  listPackEntries,
   serializePackDocuments,
+  writeArchive,
+  writeManifest,
 } from '@yamabiko/pack-builder/publishing';
-import type { PackFiles, PublishedPack } from '@yamabiko/pack-builder/publishing';
-import type { PackContent } from '@yamabiko/schema';
+import type { PackFiles } from '@yamabiko/pack-builder/publishing';
+import type { Manifest, PackContent } from '@yamabiko/schema';
 
 import { FIXED_PACK_CONTENT } from './fixedPackContent';
 import { generatePng, generateWav } from './generatedMedia';
+
+export interface PublishedPack {
+  manifest: Manifest;
+  /** The whole pack and each part, by URL path. */
+  archives: Map<string, Uint8Array>;
+}
 
 interface PublishedPackOptions {
   content?: PackContent;
@@ -38,11 +51,27 @@ export async function buildPublishedPack({
   version = 1,
   files = buildPackFiles(content),
 }: PublishedPackOptions = {}): Promise<PublishedPack> {
-  const parts = await buildPackParts(content, files);
-  return assemblePublishedPack({
+  const archives = await Promise.all([
+    createZipArchive(files),
+    ...groupIntoParts(content, listPackEntries(files)).map(createPartArchive),
+  ]);
+  const [wholePack, ...parts] = archives.map(computeDigest);
+  const manifest = buildManifest({
     version,
     formatVersion: content.park.formatVersion,
-    files,
+    wholePack,
     parts,
   });
+  return {
+    manifest,
+    archives: new Map(listArchiveUrls(manifest).map((url, index) => [url, archives[index]])),
+  };
+}
+
+export async function writePackDirectory(
+  packDirectory: string,
+  { manifest, archives }: PublishedPack,
+): Promise<void> {
+  for (const [urlPath, bytes] of archives) await writeArchive(packDirectory, urlPath, bytes);
+  await writeManifest(packDirectory, manifest);
 }

@@ -1,13 +1,14 @@
 import { fileURLToPath } from 'node:url';
 
-import type { Manifest, PackContent } from '@yamabiko/schema';
+import { findExceededLimit, sumSizeBytes } from '@yamabiko/schema';
+import type { PackContent } from '@yamabiko/schema';
 
+import { createBuildCache } from './buildCache';
 import { compileContent } from './content';
-import type { BuildProgress } from './content';
 import type { ContentProblem } from './problems';
-import { publishPack } from './publishing';
-
-export type { BuildProgress };
+import type { ProgressListener } from './progress';
+import { listPackEntries, publishPack, serializePackDocuments } from './publishing';
+import type { PackEntry, PublishResult } from './publishing';
 
 export interface BuildOptions {
   contentDirectory: string;
@@ -16,17 +17,29 @@ export interface BuildOptions {
   isDryRun?: boolean;
   /** Holds converted media between builds. It is safe to delete. */
   cacheDirectory?: string;
-  onProgress?: (progress: BuildProgress) => void;
+  onProgress?: ProgressListener;
 }
 
-export type BuildResult = { content: PackContent; warnings: ContentProblem[] } & (
-  | { status: 'validated'; manifest?: undefined }
-  | { status: 'published' | 'unchanged'; manifest: Manifest; updateSizeBytes: number }
-);
+export type BuildResult = {
+  content: PackContent;
+  warnings: ContentProblem[];
+  tileCount: number;
+  unpackedSizeBytes: number;
+} & ({ status: 'validated'; manifest?: undefined } | PublishResult);
 
 const DEFAULT_CACHE_DIRECTORY = fileURLToPath(
   new URL('../../.cache/pack-builder', import.meta.url).href,
 );
+
+function assertInstallable(entries: PackEntry[]): void {
+  const exceededLimit = findExceededLimit({
+    packSizeBytes: sumSizeBytes(entries),
+    fileCount: entries.length,
+    // A large file is alone in its part.
+    archiveSizeBytes: entries.reduce((max, { sizeBytes }) => Math.max(max, sizeBytes), 0),
+  });
+  if (exceededLimit) throw new Error(`error: the app would refuse this pack: ${exceededLimit}`);
+}
 
 /** @throws InvalidContentError with every problem in `contentDirectory`; nothing is published. */
 export async function buildPack({
@@ -36,11 +49,27 @@ export async function buildPack({
   cacheDirectory = DEFAULT_CACHE_DIRECTORY,
   onProgress,
 }: BuildOptions): Promise<BuildResult> {
-  const { content, mediaFiles, warnings } = await compileContent({
+  const cache = createBuildCache(cacheDirectory);
+  const { content, mediaEntries, warnings } = await compileContent({
     contentDirectory,
-    cacheDirectory,
+    cache,
     onProgress,
   });
-  if (isDryRun) return { status: 'validated', content, warnings };
-  return { ...(await publishPack(outputDirectory, content, mediaFiles)), content, warnings };
+  await cache.deleteExpiredEntries();
+  const entries = [...listPackEntries(serializePackDocuments(content)), ...mediaEntries];
+  assertInstallable(entries);
+
+  const summary = {
+    content,
+    warnings,
+    tileCount: entries.filter(({ path }) => path.startsWith('tiles/')).length,
+    unpackedSizeBytes: sumSizeBytes(entries),
+  };
+  if (isDryRun) return { status: 'validated', ...summary };
+  const result = await publishPack(content, entries, {
+    packDirectory: outputDirectory,
+    cache,
+    onProgress,
+  });
+  return { ...result, ...summary };
 }

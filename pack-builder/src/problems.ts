@@ -3,6 +3,7 @@
 export interface ProblemLocation {
   /** Relative to the content directory. */
   file: string;
+  sheet?: string;
   /** The row number that a spreadsheet shows, counting the header. */
   row?: number;
   column?: string;
@@ -32,7 +33,10 @@ export function createProblemCollector(): ProblemCollector {
       problems.push({ severity: 'warning', ...location, expectation }),
     listProblems: () =>
       problems.toSorted(
-        (left, right) => left.file.localeCompare(right.file) || (left.row ?? 0) - (right.row ?? 0),
+        (left, right) =>
+          left.file.localeCompare(right.file) ||
+          (left.sheet ?? '').localeCompare(right.sheet ?? '') ||
+          (left.row ?? 0) - (right.row ?? 0),
       ),
   };
 }
@@ -40,12 +44,18 @@ export function createProblemCollector(): ProblemCollector {
 export function formatProblem({
   severity,
   file,
+  sheet,
   row,
   column,
   value,
   expectation,
 }: ContentProblem): string {
-  const location = [file, row && `row ${row}`, column && `column ${column}`]
+  const location = [
+    file,
+    sheet && `sheet ${sheet}`,
+    row && `row ${row}`,
+    column && `column ${column}`,
+  ]
     .filter(Boolean)
     .join(', ');
   const message = `${severity}: ${location}: expected ${expectation}`;

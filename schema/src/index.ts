@@ -10,7 +10,7 @@ export {
   RADIANS_PER_DEGREE,
 } from './geometry';
 export type { Coordinate, RouteFields, RouteVertex } from './geometry';
-export { BYTES_PER_MB, manifestSchema } from './manifest';
+export { BYTES_PER_MB, computeSizeMb, manifestSchema } from './manifest';
 export type { Manifest, ManifestPart } from './manifest';
 export {
   listMediaPaths,

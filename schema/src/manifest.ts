@@ -5,6 +5,11 @@ import { sha256Schema } from './primitives';
 
 export const BYTES_PER_MB = 1_000_000;
 
+/** Rounds up to a tenth, so that a small download is never 0.0 MB. */
+export function computeSizeMb(sizeBytes: number): number {
+  return Math.ceil((sizeBytes * 10) / BYTES_PER_MB) / 10;
+}
+
 const manifestPartSchema = z.object({
   url: z.string().min(1),
   sizeBytes: z.int().positive(),

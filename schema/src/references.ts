@@ -18,9 +18,11 @@ export interface ReferenceProblem {
   value: string;
   /** A noun phrase that follows the word "expected". */
   expectation: string;
+  /** The document that lacks the id, when the problem is an unknown reference. */
+  targetName?: RecordDocumentName;
 }
 
-type FieldProblem = Pick<ReferenceProblem, 'field' | 'value' | 'expectation'>;
+type FieldProblem = Omit<ReferenceProblem, 'documentName' | 'recordIndex'>;
 
 function checkInitialValue({ type, options, initialValue }: SurveyItem): FieldProblem[] {
   if (initialValue === null) return [];
@@ -81,7 +83,7 @@ export function findReferenceProblems(content: PackContent): ReferenceProblem[] 
   function checkIds(field: string, ids: string[], target: keyof typeof knownIds): FieldProblem[] {
     return ids
       .filter((id) => !knownIds[target].has(id))
-      .map((value) => ({ field, value, expectation: `an id from ${target}` }));
+      .map((value) => ({ field, value, expectation: `an id from ${target}`, targetName: target }));
   }
 
   function checkUnique(seenValues: Set<string>, problem: FieldProblem): FieldProblem[] {

@@ -39,7 +39,16 @@ test('publishes records with their defaults, derived fields and media', async ()
       { initialValue: 3, required: false },
     ],
   });
-  expect(onProgress).toHaveBeenLastCalledWith({ completedCount: 4, totalCount: 4 });
+  expect(onProgress).toHaveBeenCalledWith({
+    stage: 'converting',
+    completedCount: 4,
+    totalCount: 4,
+  });
+  expect(onProgress).toHaveBeenLastCalledWith({
+    stage: 'archiving',
+    completedCount: 3,
+    totalCount: 3,
+  });
   expect(
     JSON.parse(await readFile(join(options.outputDirectory, 'manifest.json'), 'utf8')),
   ).toEqual(manifest);
@@ -84,6 +93,7 @@ test('a text edit changes only the JSON part and keeps the previous archives', a
     '1.zip',
     '2.zip',
     'manifest.json',
+    'manifests',
     'parts',
   ]);
   expect(await readdir(join(options.outputDirectory, 'parts'))).toHaveLength(3);
@@ -128,23 +138,26 @@ test('one run reports cell, file and reference problems, and publishes nothing',
     'error: areas.csv, row 2, column routeFilePath: expected the path of an existing file, received "routes/pond.geojson"',
     'error: calls.csv, row 2, column filePath: expected a decodable MP3, WAV, M4A, FLAC or Ogg recording, received "calls/song.wav"',
     'error: photos.csv, row 3, column speciesId: expected an id from species, received "uguis"',
-    'error: points.csv, row 2, column lat: expected a latitude in decimal degrees from -90 to 90, received "138.3"',
+    'error: points.csv, row 2, column lat: expected a latitude in decimal degrees from -90 to 90 (latitude and longitude appear to be swapped), received "138.3"',
     'error: points.csv, row 2, column speciesIds: expected an id from species, received "mejiro"',
     'error: species.csv, row 3, column kind: expected one of bird, plant, received "grass"',
   ]);
   expect(existsSync(options.outputDirectory)).toBe(false);
 });
 
-test.each(['../private.png', 'link.png'])(
-  'rejects %s, which is outside the content directory',
-  async (filePath) => {
-    const options = await createBuildOptions({
-      ...replaceInFile('photos.csv', 'photos/池.png', filePath),
-      '../private.png': CONTENT_FILES['photos/池.png'],
-    });
-    await symlink('../private.png', join(options.contentDirectory, 'link.png'));
-    expect(await collectProblemMessages(options)).toEqual([
-      expect.stringContaining('expected a path inside the content directory'),
-    ]);
-  },
-);
+test.each([
+  '../private.png',
+  '..\\private.png',
+  'photos/../../private.png',
+  'C:\\photos\\池.png',
+  'link.png',
+])('rejects %s, which is outside the content directory', async (filePath) => {
+  const options = await createBuildOptions({
+    ...replaceInFile('photos.csv', 'photos/池.png', filePath),
+    '../private.png': CONTENT_FILES['photos/池.png'],
+  });
+  await symlink('../private.png', join(options.contentDirectory, 'link.png'));
+  expect(await collectProblemMessages(options)).toEqual([
+    expect.stringContaining('expected a path inside the content directory'),
+  ]);
+});

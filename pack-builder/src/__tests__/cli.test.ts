@@ -8,10 +8,20 @@ import { createBuildOptions } from './contentFixture';
 
 const CLI_PATH = fileURLToPath(new URL('../cli.ts', import.meta.url));
 
-function runCli({ contentDirectory, outputDirectory }, ...flags) {
+function runCli({ contentDirectory, outputDirectory, cacheDirectory }, ...flags) {
   return spawnSync(
     process.execPath,
-    ['--import', 'tsx', CLI_PATH, contentDirectory, '--output', outputDirectory, ...flags],
+    [
+      '--import',
+      'tsx',
+      CLI_PATH,
+      contentDirectory,
+      '--output',
+      outputDirectory,
+      '--cache',
+      cacheDirectory,
+      ...flags,
+    ],
     { encoding: 'utf8' },
   );
 }
@@ -32,7 +42,8 @@ test('--dry-run writes nothing, and a real run prints the version', async () => 
 test('invalid content exits with status 1 and no stack trace', async () => {
   expect(runCli(await createBuildOptions({ 'species.csv': undefined }))).toMatchObject({
     status: 1,
-    stderr:
-      'error: species.csv: expected this table in the content directory\nNothing was published.\n',
+    stderr: expect.stringMatching(
+      /\nerror: species.csv: expected this file.*\nerrors: 1, warnings: \d+\nNothing was published.\n$/,
+    ),
   });
 });

@@ -60,11 +60,18 @@ export function replaceInFile(path, searchText, replacementText) {
   return { [path]: CONTENT_FILES[path].replace(searchText, replacementText) };
 }
 
-export async function collectProblemMessages(options) {
-  try {
-    return (await buildPack(options)).warnings.map(formatProblem);
-  } catch (error) {
-    if (!(error instanceof InvalidContentError)) throw error;
-    return error.problems.map(formatProblem);
-  }
+export async function collectProblemMessages(options, severity = 'error') {
+  const problems = await buildPack(options).then(
+    ({ warnings }) => warnings,
+    (error) => {
+      if (!(error instanceof InvalidContentError)) throw error;
+      return error.problems;
+    },
+  );
+  return problems.filter((problem) => problem.severity === severity).map(formatProblem);
+}
+
+/** The hash of the whole pack that the fixture gives with `fileOverrides`. */
+export async function computePackHash(fileOverrides) {
+  return (await buildPack(await createBuildOptions(fileOverrides))).manifest.sha256;
 }

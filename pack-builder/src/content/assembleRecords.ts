@@ -27,7 +27,7 @@ function listIdsForSpecies(
 export function assembleRecords(tables: ContentTables, converted: ConvertedFiles): PackContent {
   return {
     park: {
-      ...tables.park[0].values,
+      ...tables.park[0]?.values,
       formatVersion: PACK_FORMAT_VERSION,
       habitats: tables.habitats.map(({ values }) => values),
     },

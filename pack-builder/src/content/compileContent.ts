@@ -5,16 +5,19 @@ import type { PackContent } from '@yamabiko/schema';
 
 import { createProblemCollector, InvalidContentError } from '../problems';
 import type { ContentProblem } from '../problems';
-import type { PackFiles } from '../publishing';
-import { readTables, validateRecords } from '../tables';
+import { listPackEntries } from '../publishing';
+import type { PackEntry } from '../publishing';
+import { readTables } from '../tables';
 import { collectTiles } from '../tiles';
+import { checkCalls, checkLocations, checkReferences, checkTranslations } from '../validation';
 import { assembleRecords } from './assembleRecords';
 import { convertFiles } from './convertFiles';
 import type { ConversionOptions } from './convertFiles';
 
 interface CompiledContent {
   content: PackContent;
-  mediaFiles: PackFiles;
+  /** Each path once, although several rows may name the same file. */
+  mediaEntries: PackEntry[];
   warnings: ContentProblem[];
 }
 
@@ -25,25 +28,29 @@ export async function compileContent(options: ConversionOptions): Promise<Compil
     throw new Error(`contentDirectory "${contentDirectory}" is not an existing directory`);
   }
   const problemCollector = createProblemCollector();
-  const tables = await readTables(contentDirectory, problemCollector);
-  if (!tables) throw new InvalidContentError(problemCollector.listProblems());
-
+  const { tables, unavailableNames } = await readTables(contentDirectory, problemCollector);
   const converted = await convertFiles(tables, options, problemCollector);
   const records = assembleRecords(tables, converted);
   const tiles = await collectTiles(contentDirectory, records.areas, problemCollector);
-  validateRecords(tables, records, problemCollector);
+  checkReferences(tables, records, unavailableNames, problemCollector);
+  checkLocations(tables, records.areas, problemCollector);
+  checkTranslations(tables, problemCollector);
+  if (!unavailableNames.includes('calls')) checkCalls(tables, problemCollector);
 
   const problems = problemCollector.listProblems();
   if (problems.some(({ severity }) => severity === 'error'))
     throw new InvalidContentError(problems);
 
-  const fileSources = [...converted.photos, ...converted.calls, tiles];
+  const mediaEntries = [
+    ...[...converted.photos, ...converted.calls].flatMap((media) => media?.entries ?? []),
+    ...listPackEntries(tiles.files),
+  ];
   return {
     content: packContentSchema.parse({
       ...records,
       park: { ...records.park, tiles: tiles.tileSet },
     }),
-    mediaFiles: new Map(fileSources.flatMap((source) => [...(source?.files ?? [])])),
+    mediaEntries: [...new Map(mediaEntries.map((entry) => [entry.path, entry])).values()],
     warnings: problems,
   };
 }

@@ -6,70 +6,75 @@ import pLimit from 'p-limit';
 
 import { createRecordingConverter } from '../audio';
 import type { CallFields } from '../audio';
-import { convertWithCache } from '../media';
-import type { ConvertedMedia, MediaConverter } from '../media';
+import type { BuildCache } from '../buildCache';
+import { convertWithCache, openSourceFile } from '../media';
+import type { CachedMedia, MediaConverter } from '../media';
 import { photoConverter } from '../photos';
 import type { PhotoFields } from '../photos';
 import { InvalidFileError } from '../problems';
 import type { ProblemCollector } from '../problems';
+import { startProgress } from '../progress';
+import type { ProgressListener } from '../progress';
+import type { LazyFile } from '../publishing';
 import { routeConverter } from '../routes';
 import { locateCell } from '../tables';
 import type { ContentTables, TableRow } from '../tables';
-import { readContentFile } from './readContentFile';
-
-/** Counts photos, recordings and routes. The first report has a `completedCount` of 0. */
-export interface BuildProgress {
-  completedCount: number;
-  totalCount: number;
-}
+import { createContentPathResolver } from './contentPathResolver';
 
 export interface ConversionOptions {
   contentDirectory: string;
-  cacheDirectory: string;
-  onProgress?: (progress: BuildProgress) => void;
+  cache: BuildCache;
+  onProgress?: ProgressListener;
 }
 
 /** Results by row index. An entry is undefined where an error has been reported. */
 export interface ConvertedFiles {
-  routes: (ConvertedMedia<RouteFields> | undefined)[];
-  photos: (ConvertedMedia<PhotoFields> | undefined)[];
-  calls: (ConvertedMedia<CallFields> | undefined)[];
+  routes: (CachedMedia<RouteFields> | undefined)[];
+  photos: (CachedMedia<PhotoFields> | undefined)[];
+  calls: (CachedMedia<CallFields> | undefined)[];
 }
 
 const MAX_CONCURRENCY = 8;
 
 export async function convertFiles(
   tables: ContentTables,
-  { contentDirectory, cacheDirectory, onProgress }: ConversionOptions,
+  { contentDirectory, cache, onProgress }: ConversionOptions,
   problems: ProblemCollector,
 ): Promise<ConvertedFiles> {
   const limitConcurrency = pLimit(Math.min(availableParallelism(), MAX_CONCURRENCY));
+  const resolveContentPath = createContentPathResolver(contentDirectory);
   const totalCount = tables.areas.length + tables.photos.length + tables.calls.length;
-  let completedCount = 0;
+  const advanceProgress = startProgress('converting', totalCount, onProgress);
+
+  async function openContentFile(cellText: string): Promise<LazyFile> {
+    try {
+      return await openSourceFile(cache, resolveContentPath(cellText));
+    } catch (cause) {
+      if (cause instanceof InvalidFileError) throw cause;
+      throw new InvalidFileError(`a readable file (${(cause as Error).message})`, { cause });
+    }
+  }
 
   function convertColumn<Fields>(
     rows: TableRow[],
     column: string,
     converter: MediaConverter<Fields>,
-  ): Promise<(ConvertedMedia<Fields> | undefined)[]> {
-    async function convertRow(row: TableRow): Promise<ConvertedMedia<Fields> | undefined> {
+  ): Promise<(CachedMedia<Fields> | undefined)[]> {
+    async function convertRow(row: TableRow): Promise<CachedMedia<Fields> | undefined> {
       try {
         if (row.invalidColumns.includes(column)) return undefined;
-        const sourceBytes = await readContentFile(contentDirectory, row.cells[column]);
-        return await convertWithCache(cacheDirectory, converter, sourceBytes);
+        return await convertWithCache(cache, converter, await openContentFile(row.cells[column]));
       } catch (error) {
         if (!(error instanceof InvalidFileError)) throw error;
         problems.addError(locateCell(row, column), error.expectation);
         return undefined;
       } finally {
-        completedCount += 1;
-        onProgress?.({ completedCount, totalCount });
+        advanceProgress();
       }
     }
     return Promise.all(rows.map((row) => limitConcurrency(convertRow, row)));
   }
 
-  onProgress?.({ completedCount, totalCount });
   const recordingConverter = createRecordingConverter();
   try {
     const [calls, photos, routes] = await Promise.all([

@@ -1,3 +1,2 @@
 /** Combines tables, converted files and tiles into a pack's content. */
 export { compileContent } from './compileContent';
-export type { BuildProgress } from './convertFiles';

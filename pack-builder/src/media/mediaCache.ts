@@ -1,35 +1,32 @@
-import { join } from 'node:path';
-import { deserialize, serialize } from 'node:v8';
+import type { BuildCache } from '../buildCache';
+import type { LazyFile, PackEntry } from '../publishing';
+import type { MediaConverter } from './mediaConverter';
 
-import { readOptionalFile, writeFileAtomically } from '../fileSystem';
-import { computeSha256 } from '../hashing';
-import type { ConvertedMedia, MediaConverter } from './mediaConverter';
-
-async function readCacheEntry<Fields>(
-  entryPath: string,
-): Promise<ConvertedMedia<Fields> | undefined> {
-  const bytes = await readOptionalFile(entryPath);
-  try {
-    return bytes && (deserialize(bytes) as ConvertedMedia<Fields>);
-  } catch {
-    // An entry that is truncated, or that a newer V8 wrote, is a cache miss.
-    return undefined;
-  }
+export interface CachedMedia<Fields> {
+  fields: Fields;
+  entries: PackEntry[];
 }
 
-/** Caches by the hash of `sourceBytes`, so renaming or touching a file converts nothing. */
+/** Caches by the hash of `source`, so renaming or touching a file converts nothing. */
 export async function convertWithCache<Fields>(
-  cacheDirectory: string,
+  cache: BuildCache,
   converter: MediaConverter<Fields>,
-  sourceBytes: Uint8Array,
-): Promise<ConvertedMedia<Fields>> {
-  const entryPath = join(
-    cacheDirectory,
-    computeSha256(converter.cacheKey + computeSha256(sourceBytes)),
+  source: LazyFile,
+): Promise<CachedMedia<Fields>> {
+  const { fields, blobs } = await cache.memoizeValue(
+    ['media', converter.cacheKey, source.sha256],
+    async () => {
+      const media = await converter.convert(await source.readBytes());
+      const blobWrites = [...media.files].map(async ([path, bytes]) => ({
+        path,
+        ...(await cache.writeBlob(bytes)),
+      }));
+      return { fields: media.fields, blobs: await Promise.all(blobWrites) };
+    },
+    (cachedMedia) => cachedMedia.blobs.every(cache.hasBlob),
   );
-  const cachedMedia = await readCacheEntry<Fields>(entryPath);
-  if (cachedMedia) return cachedMedia;
-  const media = await converter.convert(sourceBytes);
-  await writeFileAtomically(entryPath, serialize(media));
-  return media;
+  return {
+    fields,
+    entries: blobs.map((blob) => ({ ...blob, readBytes: () => cache.readBlob(blob) })),
+  };
 }

@@ -1,2 +1,2 @@
 export { photoConverter } from './photoConverter';
-export type { PhotoFields } from './photoConverter';
+export type { PhotoFields } from './convertPhoto';

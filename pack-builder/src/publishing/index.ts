@@ -1,9 +1,10 @@
 /** Turns pack content into archives and a manifest. Loads no native or WebAssembly module. */
-export { writePackDirectory } from './packDirectory';
-export { serializePackDocuments } from './packFiles';
-export type { PackFiles } from './packFiles';
-export { buildPackParts } from './packParts';
-export { assemblePublishedPack } from './publishedPack';
-export type { PublishedPack } from './publishedPack';
+export { computeDigest } from '../hashing';
+export { buildManifest, listArchiveUrls } from './buildManifest';
+export { writeArchive, writeManifest } from './packDirectory';
+export { listPackEntries, serializePackDocuments } from './packFiles';
+export type { LazyFile, PackEntry, PackFiles } from './packFiles';
+export { groupIntoParts } from './packParts';
 export { publishPack } from './publishPack';
-export { createZipArchive } from './zipArchive';
+export type { PublishResult } from './publishPack';
+export { createPartArchive, createZipArchive } from './zipArchive';

@@ -1,18 +1,11 @@
 /** Splits a pack into small archives, so that an edit changes few of them. */
+import { sumSizeBytes } from '@yamabiko/schema';
 import type { PackContent } from '@yamabiko/schema';
 
 import { computeSha256 } from '../hashing';
-import type { PackFiles } from './packFiles';
-import { createZipArchive } from './zipArchive';
+import type { PackEntry } from './packFiles';
 
-export interface PackPart {
-  sha256: string;
-  bytes: Uint8Array;
-}
-
-interface MediaEntry {
-  path: string;
-  bytes: Uint8Array;
+interface MediaEntry extends PackEntry {
   /** The owner's hash, then the path's, so one owner's files separate only when they must. */
   partitionKey: Buffer;
 }
@@ -57,13 +50,11 @@ function findTileOwnerId(path: string): string | undefined {
   return `${zoom}/${x >> TILE_OWNER_ZOOM_OFFSET}/${y >> TILE_OWNER_ZOOM_OFFSET}`;
 }
 
-function partitionEntries(entries: MediaEntry[], bitIndex: number): PackFiles[] {
+function partitionEntries(entries: MediaEntry[], bitIndex: number): PackEntry[][] {
   if (entries.length === 0) return [];
-  const sizeBytes = entries.reduce((sum, entry) => sum + entry.bytes.length, 0);
-  const isWithinLimits = sizeBytes <= MAX_PART_SIZE_BYTES && entries.length <= MAX_PART_ENTRY_COUNT;
-  if (isWithinLimits || entries.length === 1) {
-    return [new Map(entries.map(({ path, bytes }) => [path, bytes]))];
-  }
+  const isWithinLimits =
+    sumSizeBytes(entries) <= MAX_PART_SIZE_BYTES && entries.length <= MAX_PART_ENTRY_COUNT;
+  if (isWithinLimits || entries.length === 1) return [entries];
   const entriesByBit: MediaEntry[][] = [[], []];
   for (const entry of entries) {
     entriesByBit[(entry.partitionKey[bitIndex >> 3] >> (bitIndex & 7)) & 1].push(entry);
@@ -71,24 +62,17 @@ function partitionEntries(entries: MediaEntry[], bitIndex: number): PackFiles[] 
   return entriesByBit.flatMap((subset) => partitionEntries(subset, bitIndex + 1));
 }
 
-/** The first part holds the JSON documents, and the others hold the media. */
-export function buildPackParts(content: PackContent, files: PackFiles): Promise<PackPart[]> {
+/** Takes entries with distinct paths. The first part holds the JSON documents, and the others the media. */
+export function groupIntoParts(content: PackContent, entries: PackEntry[]): PackEntry[][] {
   const ownerIdsByPath = indexOwnerIds(content);
-  const documents: PackFiles = new Map();
-  const mediaEntries: MediaEntry[] = [];
-  for (const [path, bytes] of files) {
-    if (path.endsWith('.json')) {
-      documents.set(path, bytes);
-    } else {
+  const isDocument = ({ path }: PackEntry): boolean => path.endsWith('.json');
+  const mediaEntries = entries
+    .filter((entry) => !isDocument(entry))
+    .map((entry) => {
+      const { path } = entry;
       const ownerId = ownerIdsByPath.get(path) ?? findTileOwnerId(path) ?? path;
       const partitionKey = Buffer.from(computeSha256(ownerId) + computeSha256(path), 'hex');
-      mediaEntries.push({ path, bytes, partitionKey });
-    }
-  }
-  return Promise.all(
-    [documents, ...partitionEntries(mediaEntries, 0)].map(async (partFiles) => {
-      const bytes = await createZipArchive(partFiles);
-      return { sha256: computeSha256(bytes), bytes };
-    }),
-  );
+      return { ...entry, partitionKey };
+    });
+  return [entries.filter(isDocument), ...partitionEntries(mediaEntries, 0)];
 }

@@ -1,57 +1,121 @@
-import { existsSync } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { existsSync, statSync } from 'node:fs';
 
+import { sumSizeBytes } from '@yamabiko/schema';
 import type { Manifest, PackContent } from '@yamabiko/schema';
 
+import type { BuildCache } from '../buildCache';
+import { computeDigest } from '../hashing';
+import type { FileDigest } from '../hashing';
+import { startProgress } from '../progress';
+import type { ProgressListener } from '../progress';
+import { buildManifest, buildPartUrl, buildWholePackUrl } from './buildManifest';
+import { deleteOldVersions } from './deleteOldVersions';
 import {
   listArchivedVersions,
-  readPublishedManifest,
+  readManifest,
   resolveArchivePath,
-  writePackDirectory,
+  writeArchive,
+  writeManifest,
 } from './packDirectory';
-import { serializePackDocuments } from './packFiles';
-import type { PackFiles } from './packFiles';
-import { buildPackParts } from './packParts';
-import { assemblePublishedPack } from './publishedPack';
+import type { PackEntry } from './packFiles';
+import { groupIntoParts } from './packParts';
+import { ARCHIVE_REVISION, createPartArchive, streamZipArchive } from './zipArchive';
 
-interface PublishResult {
+interface PublishOptions {
+  packDirectory: string;
+  cache: BuildCache;
+  onProgress?: ProgressListener;
+}
+
+export interface PublishResult {
   status: 'published' | 'unchanged';
   manifest: Manifest;
   /** The total size of the parts that the previous version lacks. */
   updateSizeBytes: number;
 }
 
-function hasAllArchives(packDirectory: string, manifest: Manifest): boolean {
-  return [manifest, ...(manifest.parts ?? [])].every(({ url }) =>
-    existsSync(resolveArchivePath(packDirectory, url)),
+/** Reads no entry when the pack directory already has a part with the same entries. */
+function writePart(
+  { packDirectory, cache }: PublishOptions,
+  entries: PackEntry[],
+): Promise<FileDigest> {
+  return cache.memoizeValue(
+    ['part', ARCHIVE_REVISION, entries.map(({ path, sha256 }) => `${path} ${sha256}`).sort()],
+    async () => {
+      const bytes = await createPartArchive(entries);
+      const digest = computeDigest(bytes);
+      await writeArchive(packDirectory, buildPartUrl(digest), bytes);
+      return digest;
+    },
+    (digest) => {
+      const partPath = resolveArchivePath(packDirectory, buildPartUrl(digest));
+      return statSync(partPath, { throwIfNoEntry: false })?.size === digest.sizeBytes;
+    },
   );
 }
 
-/** Publishes the next version, unless the published one has the same files. */
-export async function publishPack(
+async function writeWholePack(
   packDirectory: string,
+  version: number,
+  entries: PackEntry[],
+): Promise<FileDigest> {
+  const hash = createHash('sha256');
+  let sizeBytes = 0;
+  async function* hashChunks(): AsyncGenerator<Uint8Array> {
+    for await (const chunk of streamZipArchive(entries)) {
+      hash.update(chunk);
+      sizeBytes += chunk.length;
+      yield chunk;
+    }
+  }
+  await writeArchive(packDirectory, buildWholePackUrl(version), hashChunks());
+  return { sha256: hash.digest('hex'), sizeBytes };
+}
+
+/**
+ * Publishes the next version, unless the published one has the same files. The manifest is written
+ * last, so an interrupted call leaves the previous version published.
+ */
+export async function publishPack(
   content: PackContent,
-  mediaFiles: PackFiles,
+  entries: PackEntry[],
+  options: PublishOptions,
 ): Promise<PublishResult> {
-  const files = new Map([...serializePackDocuments(content), ...mediaFiles]);
-  const parts = await buildPackParts(content, files);
-  const previousManifest = await readPublishedManifest(packDirectory);
+  const { packDirectory, onProgress } = options;
+  const previousManifest = await readManifest(packDirectory);
+  const entryGroups = groupIntoParts(content, entries);
+  const advanceProgress = startProgress('archiving', entryGroups.length + 1, onProgress);
+  const parts: FileDigest[] = [];
+  for (const partEntries of entryGroups) {
+    parts.push(await writePart(options, partEntries));
+    advanceProgress();
+  }
+
   const previousHashes = new Set(previousManifest?.parts?.map((part) => part.sha256));
   const changedParts = parts.filter((part) => !previousHashes.has(part.sha256));
-
   const hasSameParts = changedParts.length === 0 && parts.length === previousHashes.size;
-  if (previousManifest && hasSameParts && hasAllArchives(packDirectory, previousManifest)) {
+  if (
+    previousManifest &&
+    hasSameParts &&
+    existsSync(resolveArchivePath(packDirectory, previousManifest.url))
+  ) {
     return { status: 'unchanged', manifest: previousManifest, updateSizeBytes: 0 };
   }
 
   // Counting archived versions keeps each `<version>.zip` immutable after a rollback.
   const version =
     Math.max(previousManifest?.version ?? 0, ...(await listArchivedVersions(packDirectory))) + 1;
-  const { formatVersion } = content.park;
-  const publishedPack = await assemblePublishedPack({ version, formatVersion, files, parts });
-  await writePackDirectory(packDirectory, publishedPack);
-  return {
-    status: 'published',
-    manifest: publishedPack.manifest,
-    updateSizeBytes: changedParts.reduce((sum, part) => sum + part.bytes.length, 0),
-  };
+  const wholePack = await writeWholePack(packDirectory, version, entries);
+  advanceProgress();
+  const manifest = buildManifest({
+    version,
+    formatVersion: content.park.formatVersion,
+    wholePack,
+    parts,
+  });
+  await writeManifest(packDirectory, manifest, version);
+  await deleteOldVersions(packDirectory, previousManifest);
+  await writeManifest(packDirectory, manifest);
+  return { status: 'published', manifest, updateSizeBytes: sumSizeBytes(changedParts) };
 }

@@ -1,66 +1,94 @@
 import type { ProblemCollector } from '../problems';
-import { INVALID_CELL } from './cellTypes';
+import { DATE_CONVERSION_HINT, INVALID_CELL } from './cellTypes';
 import type { CellType } from './cellTypes';
+import { findHeader } from './findHeader';
 import { locateCell } from './tableRow';
-import type { RawTable, TableRow } from './tableRow';
+import type { RawCell, RawTable, TableRow } from './tableRow';
 
 type Columns = Record<string, CellType<unknown>>;
 
-function validateHeader(
-  file: string,
-  header: string[],
-  columns: Columns,
-  problems: ProblemCollector,
-): boolean {
-  const invalidColumns = Object.keys(columns).filter((column) => {
-    const occurrenceCount = header.filter((name) => name === column).length;
-    return occurrenceCount > 1 || (occurrenceCount === 0 && !columns[column].isColumnOptional);
-  });
-  for (const column of invalidColumns) {
-    problems.addError({ file, row: 1 }, `exactly one column named ${column}`);
-  }
-  return invalidColumns.length === 0;
+const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|SPILL|DIV\/0)!)$/;
+
+/** Names a change by the spreadsheet program that makes a cell invalid in any column. */
+function findSpreadsheetHint(rawCell: RawCell): string | undefined {
+  if (rawCell instanceof Date) return DATE_CONVERSION_HINT;
+  return FORMULA_ERROR_PATTERN.test(rawCell) ? 'the formula in this cell has an error' : undefined;
 }
 
+function formatRawCell(rawCell: RawCell): string {
+  return rawCell instanceof Date ? rawCell.toISOString().replace('T00:00:00.000Z', '') : rawCell;
+}
+
+/** `rawCells` has no key for a column that the header lacks. That is reported once, at the header. */
 function parseRow(
-  source: Pick<TableRow, 'file' | 'rowNumber' | 'cells'>,
+  location: Pick<TableRow, 'source' | 'rowNumber'>,
+  rawCells: Map<string, RawCell>,
   columns: Columns,
   problems: ProblemCollector,
 ): TableRow {
-  const row: TableRow<Record<string, unknown>> = { ...source, values: {}, invalidColumns: [] };
+  const cells = Object.fromEntries(
+    [...rawCells].map(([column, rawCell]) => [column, formatRawCell(rawCell)]),
+  );
+  const row: TableRow<Record<string, unknown>> = {
+    ...location,
+    cells,
+    values: {},
+    invalidColumns: [],
+  };
   for (const [column, cellType] of Object.entries(columns)) {
-    const value = cellType.parse(row.cells[column] ?? '');
+    const text = cells[column] ?? '';
+    const spreadsheetHint = findSpreadsheetHint(rawCells.get(column) ?? '');
+    const value = spreadsheetHint ? INVALID_CELL : cellType.parse(text);
     row.values[column] = value === INVALID_CELL ? cellType.placeholder : value;
-    if (value === INVALID_CELL) {
-      row.invalidColumns.push(column);
-      problems.addError(locateCell(row, column), cellType.expectation);
-    }
+    if (value !== INVALID_CELL) continue;
+    row.invalidColumns.push(column);
+    if (!rawCells.has(column)) continue;
+    const hint = spreadsheetHint ?? cellType.findHint?.(text, cells);
+    problems.addError(locateCell(row, column), cellType.expectation + (hint ? ` (${hint})` : ''));
   }
   return row;
 }
 
-/** Reports every invalid cell. Returns undefined when the header is invalid. */
+/** Reports every invalid column and cell. Returns undefined when the table has no header. */
 export function parseTable(
-  { file, rows }: RawTable,
+  { source, rows }: RawTable,
   columns: Columns,
   problems: ProblemCollector,
 ): TableRow[] | undefined {
-  const [header = [], ...dataRows] = rows.map((texts) => texts.map((text) => text.trim()));
-  if (!validateHeader(file, header, columns, problems)) return undefined;
-
-  return dataRows.flatMap((texts, index) => {
-    if (!texts.some(Boolean)) return [];
-    const rowNumber = index + 2;
-    const extraText = texts.slice(header.length).find(Boolean);
-    if (extraText) {
+  const { rowIndex: headerIndex, columnNames, matchCount } = findHeader(rows, Object.keys(columns));
+  const requiredNames = Object.keys(columns).filter((name) => !columns[name].isColumnOptional);
+  if (matchCount === 0) {
+    problems.addError(source, `a header row with the columns ${requiredNames.join(', ')}`);
+    return undefined;
+  }
+  for (const name of Object.keys(columns)) {
+    const occurrenceCount = columnNames.filter((columnName) => columnName === name).length;
+    if (occurrenceCount > 1 || (occurrenceCount === 0 && requiredNames.includes(name))) {
       problems.addError(
-        { file, row: rowNumber, value: extraText },
-        `no cell after the header's ${header.length} columns (quote text that has a comma)`,
+        { ...source, row: headerIndex + 1 },
+        `exactly one column named ${name}, not ${occurrenceCount}`,
       );
     }
-    const cells = Object.fromEntries(
-      header.map((name, columnIndex) => [name, texts[columnIndex] ?? '']),
+  }
+
+  return rows.flatMap((rawCells, rowIndex) => {
+    const isRepeatedHeader = rows[headerIndex].every((cell, index) => cell === rawCells[index]);
+    if (rowIndex < headerIndex || isRepeatedHeader) return [];
+    const rowNumber = rowIndex + 1;
+    const extraCell = rawCells.slice(columnNames.length).find(Boolean);
+    if (extraCell) {
+      problems.addError(
+        { ...source, row: rowNumber, value: formatRawCell(extraCell) },
+        `no cell after the header's ${columnNames.length} columns (quote text that has a comma)`,
+      );
+    }
+    const cellsByColumn = new Map(
+      columnNames.flatMap((name) =>
+        name ? [[name, rawCells[columnNames.indexOf(name)] ?? ''] as const] : [],
+      ),
     );
-    return parseRow({ file, rowNumber, cells }, columns, problems);
+    // A row with text only in unknown columns, such as a row number or a memo, is empty.
+    if (![...cellsByColumn.values()].some(Boolean)) return [];
+    return parseRow({ source, rowNumber }, cellsByColumn, columns, problems);
   });
 }

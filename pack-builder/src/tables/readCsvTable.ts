@@ -1,23 +1,37 @@
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import Encoding from 'encoding-japanese';
 import Papa from 'papaparse';
 
-import { readOptionalFile } from '../fileSystem';
 import type { ProblemCollector } from '../problems';
+import { findHeader, MAX_HEADER_ROW_COUNT } from './findHeader';
+import { cleanCellText } from './normalizeText';
 import type { RawTable } from './tableRow';
 
-/** Returns undefined when `file` does not exist. */
+const DELIMITERS = [',', ';', '\t'];
+
+/** Decides by the header, because list cells and prose contain the other delimiters. */
+function selectDelimiter(text: string, columnNames: string[]): string {
+  const matchCounts = DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(text, { delimiter, preview: MAX_HEADER_ROW_COUNT });
+    return findHeader(data, columnNames).matchCount;
+  });
+  return DELIMITERS[matchCounts.indexOf(Math.max(...matchCounts))];
+}
+
 export async function readCsvTable(
   contentDirectory: string,
   file: string,
+  columnNames: string[],
   problems: ProblemCollector,
-): Promise<RawTable | undefined> {
-  const bytes = await readOptionalFile(join(contentDirectory, file));
-  if (!bytes) return undefined;
-  const { data, errors } = Papa.parse<string[]>(
-    Encoding.convert(bytes, { to: 'UNICODE', type: 'string' }),
-  );
+): Promise<RawTable> {
+  const bytes = await readFile(join(contentDirectory, file));
+  const text = Encoding.convert(bytes, { to: 'UNICODE', type: 'string' }).replace(/\r\n?/g, '\n');
+  const { data, errors } = Papa.parse<string[]>(text, {
+    delimiter: selectDelimiter(text, columnNames),
+    transform: cleanCellText,
+  });
   const quoteError = errors.find((error) => error.type === 'Quotes');
   if (quoteError) {
     problems.addError(
@@ -25,5 +39,5 @@ export async function readCsvTable(
       'a closing quotation mark at the end of the quoted cell',
     );
   }
-  return { file, rows: data };
+  return { source: { file }, rows: data };
 }

@@ -2,15 +2,20 @@
 import { packContentSchema } from '@yamabiko/schema';
 
 import {
+  booleanCell,
   defineKeywordCell,
   defineNumberCell,
-  defineUuidCell,
+  idCell,
+  idListCell,
+  INVALID_CELL,
   listCell,
   makeOptional,
   monthsCell,
   optionsCell,
   textCell,
+  uuidCell,
 } from './cellTypes';
+import type { CellType } from './cellTypes';
 
 const areaFields = packContentSchema.shape.areas.element.shape;
 const pointFields = packContentSchema.shape.points.element.shape;
@@ -19,15 +24,22 @@ const photoFields = packContentSchema.shape.photos.element.shape;
 const beaconFields = packContentSchema.shape.beacons.element.shape;
 const messageFields = packContentSchema.shape.messages.element.shape;
 
+export const SWAPPED_COORDINATES_HINT = 'latitude and longitude appear to be swapped';
+
+const MINUTES_UNIT = /(分|min)$/i;
+
 const optionalTextCell = makeOptional(textCell);
-const latitudeCell = defineNumberCell(
-  pointFields.lat,
-  'a latitude in decimal degrees from -90 to 90',
-);
 const longitudeCell = defineNumberCell(
   pointFields.lon,
   'a longitude in decimal degrees from -180 to 180',
 );
+const latitudeCell: CellType<number> = {
+  ...defineNumberCell(pointFields.lat, 'a latitude in decimal degrees from -90 to 90'),
+  findHint: (text, { lon = '' }) =>
+    longitudeCell.parse(text) !== INVALID_CELL && latitudeCell.parse(lon) !== INVALID_CELL
+      ? SWAPPED_COORDINATES_HINT
+      : undefined,
+};
 
 export const TABLE_COLUMNS = {
   park: {
@@ -40,31 +52,38 @@ export const TABLE_COLUMNS = {
   },
   habitats: { name: textCell, nameEn: optionalTextCell },
   areas: {
-    id: textCell,
+    id: idCell,
     name: textCell,
     nameEn: optionalTextCell,
     description: textCell,
     descriptionEn: optionalTextCell,
-    coverPhotoId: textCell,
+    coverPhotoId: idCell,
     routeFilePath: textCell,
-    durationMin: defineNumberCell(areaFields.durationMin, 'minutes as a positive integer'),
+    durationMin: defineNumberCell(
+      areaFields.durationMin,
+      'minutes as a positive integer',
+      MINUTES_UNIT,
+    ),
     sortOrder: makeOptional(defineNumberCell(areaFields.sortOrder, 'an integer')),
   },
   points: {
-    id: textCell,
-    areaId: textCell,
+    id: idCell,
+    areaId: idCell,
     title: textCell,
     titleEn: optionalTextCell,
     body: textCell,
     bodyEn: optionalTextCell,
     lat: latitudeCell,
     lon: longitudeCell,
-    photoId: optionalTextCell,
-    speciesIds: makeOptional(listCell),
+    photoId: makeOptional(idCell),
+    speciesIds: makeOptional(idListCell),
   },
   species: {
-    id: textCell,
-    kind: defineKeywordCell({ bird: 'bird', plant: 'plant' }),
+    id: idCell,
+    kind: defineKeywordCell([
+      ['bird', ['bird', '鳥', '野鳥', '鳥類']],
+      ['plant', ['plant', '植物']],
+    ]),
     nameJa: textCell,
     nameKana: textCell,
     nameEn: optionalTextCell,
@@ -72,27 +91,29 @@ export const TABLE_COLUMNS = {
     family: textCell,
     familyEn: optionalTextCell,
     sizeCm: makeOptional(
-      defineNumberCell(speciesFields.sizeCm, 'centimetres as a positive number'),
+      defineNumberCell(speciesFields.sizeCm, 'centimetres as a positive number', /cm$/i),
     ),
     seasonMonths: monthsCell,
     habitats: listCell,
-    areaIds: makeOptional(listCell),
+    areaIds: makeOptional(idListCell),
     description: textCell,
     descriptionEn: optionalTextCell,
     externalTaxonId: makeOptional(defineNumberCell(speciesFields.externalTaxonId, 'an integer')),
   },
   photos: {
-    id: textCell,
+    id: idCell,
     filePath: textCell,
     credit: textCell,
     creditEn: optionalTextCell,
-    speciesId: optionalTextCell,
-    takenMonth: makeOptional(defineNumberCell(photoFields.takenMonth, 'a month from 1 to 12')),
+    speciesId: makeOptional(idCell),
+    takenMonth: makeOptional(
+      defineNumberCell(photoFields.takenMonth, 'a month from 1 to 12', /月$/),
+    ),
     remoteUrl: optionalTextCell,
   },
   calls: {
-    id: textCell,
-    speciesId: textCell,
+    id: idCell,
+    speciesId: idCell,
     filePath: textCell,
     label: textCell,
     labelEn: optionalTextCell,
@@ -100,42 +121,50 @@ export const TABLE_COLUMNS = {
     creditEn: optionalTextCell,
   },
   beacons: {
-    id: textCell,
-    uuid: defineUuidCell(beaconFields.uuid),
+    id: idCell,
+    uuid: uuidCell,
     major: defineNumberCell(beaconFields.major, 'an integer from 0 to 65535'),
     minor: defineNumberCell(beaconFields.minor, 'an integer from 0 to 65535'),
-    areaId: textCell,
+    areaId: idCell,
     lat: latitudeCell,
     lon: longitudeCell,
-    messageId: textCell,
+    messageId: idCell,
     triggerRssi: makeOptional(
-      defineNumberCell(beaconFields.triggerRssi, 'an integer from -127 to -1'),
+      defineNumberCell(beaconFields.triggerRssi, 'an integer from -127 to -1', /dBm$/i),
     ),
     fallbackRadiusM: makeOptional(
-      defineNumberCell(beaconFields.fallbackRadiusM, 'metres as a number of at least 0'),
+      defineNumberCell(beaconFields.fallbackRadiusM, 'metres as a number of at least 0', /m$/),
     ),
   },
   messages: {
-    id: textCell,
+    id: idCell,
     title: textCell,
     titleEn: optionalTextCell,
     body: textCell,
     bodyEn: optionalTextCell,
-    targetType: defineKeywordCell({ poi: 'poi', species: 'species' }),
-    targetId: textCell,
+    targetType: defineKeywordCell([
+      ['poi', ['poi', 'point', '地点']],
+      ['species', ['species', '種']],
+    ]),
+    targetId: idCell,
     cooldownMin: makeOptional(
-      defineNumberCell(messageFields.cooldownMin, 'minutes as a positive integer'),
+      defineNumberCell(messageFields.cooldownMin, 'minutes as a positive integer', MINUTES_UNIT),
     ),
   },
   survey: {
-    id: textCell,
-    type: defineKeywordCell({ single: 'single', multi: 'multi', rating: 'rating', text: 'text' }),
+    id: idCell,
+    type: defineKeywordCell([
+      ['single', ['single', '単一選択']],
+      ['multi', ['multi', 'multiple', '複数選択']],
+      ['rating', ['rating', '評価']],
+      ['text', ['text', '自由記述']],
+    ]),
     label: textCell,
     labelEn: optionalTextCell,
     options: makeOptional(optionsCell),
     optionsEn: makeOptional(optionsCell),
     initialValue: optionalTextCell,
-    required: defineKeywordCell({ true: true, false: false }),
+    required: booleanCell,
   },
 };
 

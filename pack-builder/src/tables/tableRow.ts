@@ -2,14 +2,19 @@ import type { ProblemLocation } from '../problems';
 import type { CellType } from './cellTypes';
 import type { TABLE_COLUMNS, TableName } from './tableColumns';
 
-/** A table as its file stores it, with the header and any empty rows. */
+export type TableSource = Pick<ProblemLocation, 'file' | 'sheet'>;
+
+/** Only a workbook has date cells. */
+export type RawCell = string | Date;
+
+/** A table as its file stores it, with any title, the header and any empty rows. */
 export interface RawTable {
-  file: string;
-  rows: string[][];
+  source: TableSource;
+  rows: RawCell[][];
 }
 
 export interface TableRow<Values = unknown> {
-  file: string;
+  source: TableSource;
   rowNumber: number;
   /** The text of each cell, by column name. */
   cells: Record<string, string>;
@@ -27,5 +32,5 @@ export type ContentTables = {
 };
 
 export function locateCell(row: TableRow, column: string): ProblemLocation {
-  return { file: row.file, row: row.rowNumber, column, value: row.cells[column] };
+  return { ...row.source, row: row.rowNumber, column, value: row.cells[column] ?? '' };
 }

@@ -1,5 +1,5 @@
 /** The text that the banner, the download prompt and Settings show for the pack's state. */
-import { BYTES_PER_MB } from '@yamabiko/schema';
+import { computeSizeMb } from '@yamabiko/schema';
 
 import { COMMON_STRINGS, formatMegabytes, type Language } from '@/i18n';
 
@@ -20,9 +20,9 @@ export interface PackNoticeText {
   progressFraction?: number;
 }
 
-/** Rounds up, as the manifest's `sizeMb` does, so that a small update is not shown as 0.0 MB. */
+/** A no-break space keeps the unit on the number's line. */
 function formatSize(sizeBytes: number): string {
-  return formatMegabytes(Math.ceil((sizeBytes * 10) / BYTES_PER_MB) / 10).replace(' ', '\u00A0');
+  return formatMegabytes(computeSizeMb(sizeBytes)).replace(' ', '\u00A0');
 }
 
 function formatDownloadSize(plan: InstallPlan | null, language: Language): string | undefined {

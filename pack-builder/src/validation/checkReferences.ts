@@ -1,10 +1,9 @@
-/** Validation that spans rows and tables. */
 import { findReferenceProblems } from '@yamabiko/schema';
 import type { PackContent } from '@yamabiko/schema';
 
 import type { ProblemCollector } from '../problems';
-import { locateCell } from './tableRow';
-import type { ContentTables } from './tableRow';
+import { locateCell } from '../tables';
+import type { ContentTables, TableName } from '../tables';
 
 /** The other columns of its row that a field's rule reads. */
 const COLUMN_DEPENDENCIES: Partial<Record<string, string[]>> = {
@@ -14,14 +13,19 @@ const COLUMN_DEPENDENCIES: Partial<Record<string, string[]>> = {
   initialValue: ['type'],
 };
 
-/** Each document of `content` has one record for each row of its table, in the same order. */
-export function validateRecords(
+/**
+ * Each document of `content` has one record for each row of its table, in the same order. References
+ * to `unavailableNames` are not checked, since every one of them would be reported.
+ */
+export function checkReferences(
   tables: ContentTables,
   content: PackContent,
+  unavailableNames: TableName[],
   problems: ProblemCollector,
 ): void {
   for (const problem of findReferenceProblems(content)) {
-    const { field, value, expectation } = problem;
+    const { field, value, expectation, targetName } = problem;
+    if (targetName && unavailableNames.includes(targetName)) continue;
     const row = tables[problem.documentName][problem.recordIndex];
     const columns = [field, ...(COLUMN_DEPENDENCIES[field] ?? [])];
     if (!columns.some((column) => row.invalidColumns.includes(column))) {
@@ -29,6 +33,7 @@ export function validateRecords(
     }
   }
 
+  if (unavailableNames.includes('species')) return;
   // The pack stores this reference in reverse, as each species' `photoIds`.
   const speciesIds = new Set(content.species.map(({ id }) => id));
   for (const row of tables.photos) {

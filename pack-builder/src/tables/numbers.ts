@@ -1,0 +1,24 @@
+import { normalizeSymbols } from './normalizeText';
+
+const DECIMAL_POINT_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
+const DECIMAL_COMMA_PATTERN = /^[+-]?\d+,\d+$/;
+const THOUSANDS_PATTERN = /^[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
+
+/**
+ * Lists each number that `text` can mean. `1,200` has two, because a comma may be a decimal mark or
+ * a thousands separator.
+ *
+ * @param unitPattern Matches a unit at the end of the text, which is ignored.
+ */
+export function listNumberReadings(text: string, unitPattern?: RegExp): number[] {
+  // A Japanese input method gives the long vowel mark for the minus key.
+  const digits = normalizeSymbols(text)
+    .replace(/^ー/, '-')
+    .replace(unitPattern ?? '', '')
+    .trim();
+  if (DECIMAL_POINT_PATTERN.test(digits)) return [Number(digits)];
+  return [
+    ...(THOUSANDS_PATTERN.test(digits) ? [Number(digits.replaceAll(',', ''))] : []),
+    ...(DECIMAL_COMMA_PATTERN.test(digits) ? [Number(digits.replace(',', '.'))] : []),
+  ];
+}
