@@ -50,7 +50,7 @@ test('media credits mount only the rows in view of 3,000', async ({ page, server
   const calls = Array.from({ length: 3000 }, (_value, index) => ({
     ...call,
     id: `archive-${index}`,
-    credit: `Archive ${index + 1}`,
+    creditEn: `Archive ${index + 1}`,
   }));
   const content = { ...FIXED_PACK_CONTENT, calls: [...FIXED_PACK_CONTENT.calls, ...calls] };
   const files = buildPackFiles().set('calls.json', Buffer.from(JSON.stringify(content.calls)));

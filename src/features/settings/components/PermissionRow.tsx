@@ -57,7 +57,6 @@ export function PermissionRow({ name }: { name: PermissionName }): ReactElement 
       {action !== 'none' && (
         <Button
           {...actionProps}
-          isCompact
           variant={action === 'request' ? 'filled' : 'outlined'}
           label={actionLabel}
         />

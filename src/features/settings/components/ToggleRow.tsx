@@ -38,7 +38,7 @@ export function ToggleRow({ preferenceKey, ...iconProps }: ToggleRowProps): Reac
         <RowContent {...iconProps} label={label} help={help} />
         <Switch
           {...thumbProps}
-          aria-label={label}
+          accessibilityLabel={label}
           value={isEnabled}
           onValueChange={() => toggle.runAction()}
           trackColor={{ false: colors.controlBorder, true: colors.actionText }}
