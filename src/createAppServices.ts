@@ -12,7 +12,12 @@ import { createNotificationService, type NotificationService } from '@/features/
 import { createPermissionService, type PermissionService } from '@/features/permissions';
 import { createSightingService, type SightingService } from '@/features/sightings';
 import { createSurveyService, type SurveyService } from '@/features/survey';
-import { createWalkService, type WalkService } from '@/features/walk';
+import {
+  createWalkProgressService,
+  createWalkService,
+  type WalkProgressService,
+  type WalkService,
+} from '@/features/walk';
 import { createPreferencesService, type PreferencesService } from '@/preferences';
 
 export interface AppServices extends Pick<
@@ -25,6 +30,7 @@ export interface AppServices extends Pick<
   location: LocationService;
   notifications: NotificationService;
   walks: WalkService;
+  walkProgress: WalkProgressService;
   callPlayer: CallPlayerService;
   survey: SurveyService;
   guidance: GuidanceService;
@@ -84,6 +90,7 @@ export function createAppServices(adapters: AppAdapters): AppServices {
   };
   return {
     ...activityLayer,
+    walkProgress: registerService(createWalkProgressService(activityLayer)),
     guidance: registerService(createGuidanceService(activityLayer)),
     sightings: registerService(createSightingService(activityLayer)),
     initialize: initializeServices,

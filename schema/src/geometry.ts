@@ -16,6 +16,15 @@ const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
+export function computeMetersPerLongitudeDegree(lat: number): number {
+  return METERS_PER_LATITUDE_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
+/** The ground width of a Web Mercator tile. */
+export function computeTileWidthM(lat: number, zoom: number): number {
+  return (360 * computeMetersPerLongitudeDegree(lat)) / 2 ** zoom;
+}
+
 /** Great-circle distance by the haversine formula. */
 export function computeDistanceM(from: Coordinate, to: Coordinate): number {
   const latitudeTerm = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2;

@@ -5,6 +5,8 @@ export type { Call } from './call';
 export {
   buildRouteFields,
   computeDistanceM,
+  computeMetersPerLongitudeDegree,
+  computeTileWidthM,
   METERS_PER_LATITUDE_DEGREE,
   parseRouteVertices,
   RADIANS_PER_DEGREE,

@@ -1,6 +1,6 @@
 export const CREATE_WALK_PROGRESS = `
   CREATE TABLE walk_progress (
-    walk_id TEXT PRIMARY KEY,
+    singleton INTEGER PRIMARY KEY CHECK (singleton = 1),
     snapshot_json TEXT NOT NULL
   );
 `;

@@ -1,1 +1,2 @@
 export * from './lifecycle/ui';
+export * from './progress/ui';

@@ -1,0 +1,2 @@
+export { useWalkProgress } from './hooks/useWalkProgress';
+export type { WalkProgress } from './hooks/useWalkProgress';
