@@ -17,6 +17,7 @@ export type { LocaleProvider } from './localeProvider';
 export type { ForegroundServiceText, LocationFix, LocationProvider } from './locationProvider';
 export type {
   CameraRequest,
+  MapCamera,
   MapCircle,
   MapLine,
   MapMarker,

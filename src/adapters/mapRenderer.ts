@@ -1,4 +1,4 @@
-import type { BoundingBox, Coordinate, TileSet } from '@yamabiko/schema';
+import type { Coordinate, TileSet } from '@yamabiko/schema';
 
 export interface MapTileLayer extends TileSet {
   /** The `PackFileStore` path of the directory that holds `{z}/{x}/{y}.<extension>`. */
@@ -12,15 +12,18 @@ export interface MapLine {
   widthDp: number;
 }
 
-/** A filled circle with a border and a bold label. */
+/** Every field is a primitive, so that a renderer can skip a marker that has not changed. */
 export interface MapMarker extends Coordinate {
   id: string;
-  label: string;
-  accessibilityLabel: string;
-  diameterDp: number;
+  /** A callout stands above its coordinate. The other shapes are centred on it. */
+  shape: 'arrow' | 'callout' | 'beacon' | 'cluster' | 'point' | 'selectedPoint' | 'position';
+  label?: string;
+  /** Absent on a decorative marker. */
+  accessibilityLabel?: string;
+  isPressable?: boolean;
+  /** Clockwise from north. */
+  rotationDeg?: number;
   fillColor: string;
-  borderColor: string;
-  labelColor: string;
   zIndex: number;
 }
 
@@ -30,23 +33,39 @@ export interface MapCircle extends Coordinate {
   strokeColor: string;
 }
 
-/** The renderer moves the camera once for each distinct request object. */
-export type CameraRequest =
-  { type: 'fitBounds'; bounds: BoundingBox } | { type: 'center'; center: Coordinate; zoom: number };
+/** At `zoom` the world is 256 x 2^zoom dp wide. */
+export interface MapCamera {
+  center: Coordinate;
+  zoom: number;
+}
+
+/** The renderer moves the camera once for each distinct request. Without `zoom` it only pans. */
+export interface CameraRequest {
+  center: Coordinate;
+  zoom?: number;
+}
 
 /** Everything that a renderer draws. Pure code computes it, so both renderers show the same map. */
 export interface MapScene {
   tiles: MapTileLayer | null;
+  /** A translucent colour over the tiles and beneath everything else. */
+  tileTintColor: string | null;
   backgroundColor: string;
+  /** Later lines are drawn above earlier ones. */
   lines: readonly MapLine[];
   markers: readonly MapMarker[];
   accuracyCircle: MapCircle | null;
   cameraRequest: CameraRequest;
-  /** The height that the panel covers. Camera requests apply to the rest of the view. */
+  minZoom: number;
+  maxZoom: number;
+  /** The height that the panel covers. The camera's centre is that of the rest of the view. */
   bottomInsetDp: number;
 }
 
 export interface MapRendererProps {
   scene: MapScene;
   onMarkerPress(markerId: string): void;
+  /** Called when the camera comes to rest, whatever moved it. */
+  onCameraChange(camera: MapCamera): void;
+  onUserPan(): void;
 }

@@ -1,4 +1,6 @@
 export type { ColorRole, ColorTokens } from './colors';
+export { useMapColors } from './mapColors';
+export type { MapColors } from './mapColors';
 export {
   ICON_SIZES,
   MAX_CONTENT_WIDTH,

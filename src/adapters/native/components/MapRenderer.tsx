@@ -1,39 +1,56 @@
 import { useNetInfo } from '@react-native-community/netinfo';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
-import MapView, { Circle, Polyline, UrlTile } from 'react-native-maps';
+import MapView, { Circle, Polyline } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useDesignTokens } from '@/theme';
 
-import type { CameraRequest, MapLine, MapRendererProps } from '../../mapRenderer';
-import { resolvePackUri } from '../expoPackFileStore';
-import { computeRegion, convertCoordinate, moveCamera, TILE_SIZE } from './mapCamera';
+import {
+  convertCameraToRegion,
+  convertCoordinate,
+  convertRegionToCamera,
+  moveCamera,
+} from './mapCamera';
+import { MapRendererTiles } from './MapRendererTiles';
 import { getMarkerKey, SceneMarker } from './SceneMarker';
+import type { MapLine, MapRendererProps } from '../../mapRenderer';
 
-/** Apple Maps moves an updated tile overlay above the route, so other tiles get a new map. */
+/** For a map that is created while the request only pans. */
+const DEFAULT_ZOOM = 16;
+
+/** Apple Maps puts an updated overlay above the route, so other tiles or another tint get a new map. */
 export function MapRenderer(props: MapRendererProps): ReactElement {
-  return <SceneMap key={props.scene.tiles?.directoryPath} {...props} />;
+  const { tiles, tileTintColor } = props.scene;
+  return <SceneMap key={tiles && `${tiles.directoryPath}|${tileTintColor}`} {...props} />;
 }
 
-function SceneMap({ scene, onMarkerPress }: MapRendererProps): ReactElement {
+function SceneMap({
+  scene,
+  onMarkerPress,
+  onCameraChange,
+  onUserPan,
+}: MapRendererProps): ReactElement {
   const { tiles, accuracyCircle, cameraRequest } = scene;
   const { scheme } = useDesignTokens();
+  const isMotionReduced = useReducedMotion();
   const isOffline = useNetInfo().isConnected === false;
-  const widthDp = useWindowDimensions().width;
+  const windowWidthDp = useWindowDimensions().width;
   const mapRef = useRef<MapView>(null);
-  const appliedRequestRef = useRef<CameraRequest | null>(null);
-  const [initialRegion] = useState(() => computeRegion(cameraRequest, widthDp));
+  const appliedRequestRef = useRef<typeof cameraRequest>(null);
+  const [initialCamera] = useState({ ...cameraRequest, zoom: cameraRequest.zoom ?? DEFAULT_ZOOM });
+  const [initialRegion] = useState(() => convertCameraToRegion(initialCamera, windowWidthDp));
   const [isReady, setIsReady] = useState(false);
-  const [hasLayout, setHasLayout] = useState(false);
+  const [widthDp, setWidthDp] = useState(0);
 
   useEffect(() => {
-    // Google Maps throws when it fits bounds before it has a size.
-    if (!mapRef.current || !isReady || !hasLayout) return;
+    // Google Maps throws when it fits a region before it has a size.
+    if (!mapRef.current || !isReady || widthDp === 0) return;
     if (appliedRequestRef.current === cameraRequest) return;
-    const isAnimated = appliedRequestRef.current !== null;
+    const isAnimated = appliedRequestRef.current !== null && !isMotionReduced;
     appliedRequestRef.current = cameraRequest;
     moveCamera(mapRef.current, cameraRequest, { widthDp, isAnimated });
-  }, [cameraRequest, hasLayout, isReady, widthDp]);
+  }, [cameraRequest, isMotionReduced, isReady, widthDp]);
 
   return (
     <MapView
@@ -42,26 +59,31 @@ function SceneMap({ scene, onMarkerPress }: MapRendererProps): ReactElement {
       initialRegion={initialRegion}
       mapType={Platform.OS === 'android' && (tiles || isOffline) ? 'none' : 'standard'}
       mapPadding={{ top: 0, right: 0, bottom: scene.bottomInsetDp, left: 0 }}
+      minZoomLevel={scene.minZoom}
+      maxZoomLevel={scene.maxZoom}
       userInterfaceStyle={scheme}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
-      onLayout={({ nativeEvent }) => setHasLayout(nativeEvent.layout.height > 0)}
+      onLayout={({ nativeEvent: { layout } }) => setWidthDp(layout.height > 0 ? layout.width : 0)}
+      onPanDrag={() => onUserPan()}
+      onRegionChangeComplete={(region) => {
+        if (widthDp > 0 && region.longitudeDelta > 0) {
+          onCameraChange(convertRegionToCamera(region, widthDp));
+        }
+      }}
     >
       {tiles && (
-        <UrlTile
-          // The placeholders are appended after URI encoding, which would escape their braces.
-          urlTemplate={`${resolvePackUri(tiles.directoryPath)}/{z}/{x}/{y}.${tiles.extension}`}
-          tileSize={TILE_SIZE}
-          maximumNativeZ={tiles.maxZoom}
-          shouldReplaceMapContent={Platform.OS === 'ios'}
-          zIndex={-1}
+        <MapRendererTiles
+          tiles={tiles}
+          tintColor={scene.tileTintColor}
+          tintCenter={initialCamera.center}
         />
       )}
       {scene.lines.map((line, lineIndex) => (
-        <SceneLine key={line.id} line={line} zIndex={lineIndex + 1} />
+        <SceneLine key={line.id} {...line} zIndex={lineIndex + 1} />
       ))}
       {accuracyCircle && (
         <Circle
@@ -79,16 +101,17 @@ function SceneMap({ scene, onMarkerPress }: MapRendererProps): ReactElement {
   );
 }
 
-function SceneLine({ line, zIndex }: { line: MapLine; zIndex: number }): ReactElement {
-  const coordinates = useMemo(() => line.coordinates.map(convertCoordinate), [line.coordinates]);
+const SceneLine = memo(function SceneLine(line: MapLine & { zIndex: number }): ReactElement {
   return (
     <Polyline
-      coordinates={coordinates}
+      coordinates={line.coordinates.map(convertCoordinate)}
       strokeColor={line.color}
       strokeWidth={line.widthDp}
-      zIndex={zIndex}
+      lineCap="round"
+      lineJoin="round"
+      zIndex={line.zIndex}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ map: { flex: 1 } });

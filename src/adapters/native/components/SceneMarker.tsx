@@ -1,19 +1,13 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 
-import { FONT_FAMILIES, RADII } from '@/theme';
-
 import { convertCoordinate } from './mapCamera';
+import { MARKER_FRAMES, SceneMarkerView } from './SceneMarkerView';
 import type { MapMarker } from '../../mapRenderer';
 
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-const LABEL_SIZE_RATIO = 0.45;
-
 /** Android draws a marker into a bitmap, so the key changes with its appearance to redraw it. */
-export function getMarkerKey(marker: MapMarker): string {
-  const { id, label, diameterDp, fillColor, borderColor, labelColor } = marker;
-  return [id, label, diameterDp, fillColor, borderColor, labelColor].join('|');
+export function getMarkerKey({ id, shape, label, fillColor, rotationDeg }: MapMarker): string {
+  return [id, shape, label, fillColor, rotationDeg].join('|');
 }
 
 interface SceneMarkerProps extends MapMarker {
@@ -24,39 +18,18 @@ export const SceneMarker = memo(function SceneMarker({
   onPress,
   ...marker
 }: SceneMarkerProps): ReactElement {
-  const { diameterDp, fillColor, borderColor, labelColor } = marker;
+  const { height, anchorY } = MARKER_FRAMES[marker.shape];
   return (
     <Marker
       coordinate={convertCoordinate(marker)}
-      anchor={CENTER_ANCHOR}
+      // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
+      anchor={{ x: 0.5, y: anchorY / height }}
+      centerOffset={{ x: 0, y: height / 2 - anchorY }}
       zIndex={marker.zIndex}
       accessibilityLabel={marker.accessibilityLabel}
-      onPress={() => onPress(marker.id)}
+      onPress={marker.isPressable ? () => onPress(marker.id) : undefined}
     >
-      <View
-        collapsable={false}
-        style={[
-          styles.circle,
-          { width: diameterDp, height: diameterDp, backgroundColor: fillColor, borderColor },
-        ]}
-      >
-        <Text
-          allowFontScaling={false}
-          style={[styles.label, { color: labelColor, fontSize: diameterDp * LABEL_SIZE_RATIO }]}
-        >
-          {marker.label}
-        </Text>
-      </View>
+      <SceneMarkerView {...marker} />
     </Marker>
   );
-});
-
-const styles = StyleSheet.create({
-  circle: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-    borderWidth: 2,
-  },
-  label: { fontFamily: FONT_FAMILIES.bold },
 });

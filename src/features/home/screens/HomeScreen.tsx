@@ -10,6 +10,7 @@ import { COMMON_STRINGS, useLocalizedStrings } from '@/i18n';
 import { openTab } from '@/navigation/routes';
 import { ICON_SIZES, SPACING } from '@/theme';
 
+import { CurrentWalkCard } from '../components/CurrentWalkCard';
 import { GuideTile } from '../components/GuideTile';
 import { HomeTile } from '../components/HomeTile';
 import { InSeasonSection } from '../components/InSeasonSection';
@@ -36,6 +37,7 @@ export function HomeScreen(): ReactElement {
       }
     >
       <ScrollPage contentContainerStyle={styles.page}>
+        <CurrentWalkCard />
         <ContentPackBanner />
         <WalkingMapsCard />
         <View style={styles.tileRow}>

@@ -1,39 +1,49 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, Screen, ScrollPage, Touchable } from '@/components/ui';
-import { DownloadPrompt, PackPhoto, useCatalog } from '@/features/content-pack/ui';
-import { COMMON_STRINGS, formatKilometers, localizeField, useLanguage } from '@/i18n';
+import { EmptyState, Screen, ScrollPage } from '@/components/ui';
+import { DownloadPrompt, useCatalog } from '@/features/content-pack/ui';
+import { COMMON_STRINGS, useLocalizedStrings } from '@/i18n';
 import type { MapsScreenProps } from '@/navigation/routes';
+import { MAX_CONTENT_WIDTH, SPACING, useWindowSizeClass } from '@/theme';
 
+import { AreaCard } from '../components/AreaCard';
 import { MAP_STRINGS } from '../strings';
 
 export function AreaListScreen({ navigation }: MapsScreenProps<'AreaList'>): ReactElement {
-  const language = useLanguage();
-  const catalog = useCatalog();
-  const commonStrings = COMMON_STRINGS[language];
+  const strings = useLocalizedStrings(MAP_STRINGS);
+  const commonStrings = useLocalizedStrings(COMMON_STRINGS);
+  const sizeClass = useWindowSizeClass();
+  const areas = useCatalog()?.areas;
   return (
     <Screen title={commonStrings.walkingMaps}>
-      {catalog ? (
-        <ScrollPage>
-          {catalog.areas.map((area) => (
-            <Touchable
-              key={area.id}
-              aria-label={localizeField(area, 'name', language)}
-              onPress={() => navigation.navigate('AreaMap', { areaId: area.id })}
-            >
-              <Card title={localizeField(area, 'name', language)}>
-                <PackPhoto photoId={area.coverPhotoId} style={styles.cover} />
-                <AppText>{`${formatKilometers(area.lengthKm)} · ${commonStrings.formatMinutes(area.durationMin)}`}</AppText>
-              </Card>
-            </Touchable>
+      {!areas && <DownloadPrompt title={strings.downloadPrompt} />}
+      {areas?.length === 0 && <EmptyState illustration="notFound" title={strings.noAreas} />}
+      {areas && areas.length > 0 && (
+        <ScrollPage contentContainerStyle={styles.grid}>
+          {areas.map((area) => (
+            <View key={area.id} style={styles[sizeClass]}>
+              <AreaCard
+                area={area}
+                onPress={() => navigation.navigate('AreaMap', { areaId: area.id })}
+              />
+            </View>
           ))}
         </ScrollPage>
-      ) : (
-        <DownloadPrompt title={MAP_STRINGS[language].downloadPrompt} />
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ cover: { aspectRatio: 16 / 9 } });
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
+    maxWidth: 2 * MAX_CONTENT_WIDTH,
+    gap: 0,
+    padding: SPACING.sm,
+  },
+  phone: { width: '100%', padding: SPACING.sm },
+  tablet: { width: '50%', padding: SPACING.sm },
+});

@@ -1,0 +1,135 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+
+import type { MapCamera } from '@/adapters';
+import { AppText, Icon, Touchable } from '@/components/ui';
+import { useLocalizedStrings } from '@/i18n';
+import {
+  defineThemedStyles,
+  ICON_SIZES,
+  RADII,
+  SHADOWS,
+  SPACING,
+  useMapColors,
+  useThemedStyles,
+} from '@/theme';
+
+import { computeScaleBar } from '../domain/mapCamera';
+import { MAP_STRINGS } from '../strings';
+
+interface MapControlsProps {
+  camera: MapCamera;
+  attribution: string | undefined;
+  viewportHeight: number;
+  panelTop: SharedValue<number>;
+  canFollow: boolean;
+  isFollowing: boolean;
+  onFitRoute(): void;
+  onToggleFollow(): void;
+}
+
+const MAX_LEGEND_TEXT_SCALE = 1.2;
+
+/** The scale, the attribution and the camera buttons, which move down with the panel. */
+export function MapControls({
+  camera,
+  attribution,
+  viewportHeight,
+  panelTop,
+  canFollow,
+  isFollowing,
+  onFitRoute,
+  onToggleFollow,
+}: MapControlsProps): ReactElement {
+  const styles = useThemedStyles(themedStyles);
+  const strings = useLocalizedStrings(MAP_STRINGS);
+  const mapColors = useMapColors();
+  const legendStyle = [styles.legend, { backgroundColor: mapColors.legendBackground }];
+  const scaleBar = computeScaleBar(camera);
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(viewportHeight, panelTop.get()) }],
+  }));
+  return (
+    <Animated.View style={[styles.baseline, offsetStyle]}>
+      <View style={styles.legends}>
+        <View
+          accessible
+          role="img"
+          aria-label={strings.formatScale(scaleBar.label)}
+          style={legendStyle}
+        >
+          <View style={[styles.scaleBar, { width: scaleBar.widthDp }]} />
+          <AppText variant="badge" maxFontSizeMultiplier={MAX_LEGEND_TEXT_SCALE}>
+            {scaleBar.label}
+          </AppText>
+        </View>
+        {Boolean(attribution) && (
+          <View style={legendStyle}>
+            <AppText
+              variant="caption"
+              maxFontSizeMultiplier={MAX_LEGEND_TEXT_SCALE}
+              style={styles.attribution}
+            >
+              {attribution}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <View style={styles.buttons}>
+        <Touchable aria-label={strings.fitRoute} onPress={() => onFitRoute()} style={styles.button}>
+          <Icon name="scan-outline" size={ICON_SIZES.header} />
+        </Touchable>
+        {canFollow && (
+          <Touchable
+            role="switch"
+            aria-label={strings.followPosition}
+            aria-checked={isFollowing}
+            onPress={() => onToggleFollow()}
+            style={[styles.button, isFollowing && { backgroundColor: mapColors.position }]}
+          >
+            <Icon
+              name={isFollowing ? 'navigate' : 'navigate-outline'}
+              size={ICON_SIZES.header}
+              color={isFollowing ? 'onAction' : 'information'}
+            />
+          </Touchable>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const themedStyles = defineThemedStyles(({ colors }) => ({
+  baseline: {
+    position: 'absolute',
+    bottom: '100%',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    pointerEvents: 'box-none',
+  },
+  legends: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs, pointerEvents: 'none' },
+  legend: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    gap: SPACING.sm,
+    paddingVertical: 1,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.tag,
+  },
+  attribution: { flexShrink: 1 },
+  scaleBar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.primaryText },
+  buttons: { gap: SPACING.sm },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surfaceBackground,
+    boxShadow: SHADOWS.floating,
+  },
+}));

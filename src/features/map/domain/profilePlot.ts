@@ -1,0 +1,53 @@
+/** Lays out an elevation profile so that the walker moves from left to right. */
+import {
+  type ElevationProfile,
+  getElevationM,
+  getStartPosition,
+  type RouteModel,
+  type TravelDirection,
+} from '@/features/walk';
+
+interface ProfilePlot {
+  /** SVG path data. */
+  linePath: string;
+  areaPath: string;
+  projectElevation(elevationM: number): number;
+  projectOffset(offsetM: number): { x: number; y: number };
+}
+
+export const PLOT_HEIGHT = 92;
+const TOP_MARGIN = 16;
+const BOTTOM_MARGIN = 14;
+/** Keeps a nearly level route from looking like a mountain. */
+const MIN_ELEVATION_SPAN_M = 40;
+const SEGMENT_COUNT = 160;
+
+export function layOutProfile(
+  route: RouteModel,
+  profile: ElevationProfile,
+  direction: TravelDirection,
+  width: number,
+): ProfilePlot {
+  const spanM = Math.max(MIN_ELEVATION_SPAN_M, profile.maxElevationM - profile.minElevationM);
+  const startOffsetM = getStartPosition(route, direction).offsetM;
+
+  function projectElevation(elevationM: number): number {
+    const fraction = (elevationM - profile.minElevationM) / spanM;
+    return PLOT_HEIGHT - BOTTOM_MARGIN - fraction * (PLOT_HEIGHT - TOP_MARGIN - BOTTOM_MARGIN);
+  }
+
+  function projectOffset(offsetM: number): { x: number; y: number } {
+    return {
+      x: (Math.abs(offsetM - startOffsetM) / Math.max(1, route.lengthM)) * width,
+      y: projectElevation(getElevationM(profile, offsetM)),
+    };
+  }
+
+  const linePath = Array.from({ length: SEGMENT_COUNT + 1 }, (_, index) => {
+    const { x, y } = projectOffset(
+      startOffsetM + (direction * route.lengthM * index) / SEGMENT_COUNT,
+    );
+    return `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`;
+  }).join('');
+  return { linePath, areaPath: `${linePath}V${PLOT_HEIGHT}H0Z`, projectElevation, projectOffset };
+}

@@ -1,0 +1,98 @@
+import { defineScenario, expect, type ScenarioContext } from './harness';
+import { walkAlongRoute } from '../browser/walkAlongRoute';
+
+async function openAreaList({ page, server, simulator, selectText }: ScenarioContext) {
+  const { areas, points } = await server.readContent();
+  const getButton = (english: string | RegExp, japanese: string | RegExp) =>
+    page.getByRole('button', { name: selectText(english, japanese), exact: true });
+  const openArea = ({ name, nameEn }: (typeof areas)[number]) =>
+    page.getByRole('button', { name: selectText(nameEn ?? name, name) }).click();
+  await page.goto('/');
+  await simulator.completeSetup();
+  await getButton(/^Walking Maps/, /^散策マップ/).click();
+  return { areas, points, getButton, openArea };
+}
+
+defineScenario('map', async (context) => {
+  const { page, simulator, selectText, captureState } = context;
+  const { areas, points, getButton, openArea } = await openAreaList(context);
+  await captureState('area-list');
+
+  await simulator.setGpsSignalEnabled(false);
+  await openArea(areas[0]);
+  await captureState('finding-position');
+
+  await simulator.setGpsSignalEnabled(true);
+  await expect(page.getByTestId('map-marker-position')).toBeVisible();
+  await captureState('overview');
+
+  await getButton('Route details', 'コースの詳細').click();
+  await captureState('panel-expanded');
+
+  await page.getByRole('button', { name: /^1\. / }).click();
+  await captureState('point-sheet');
+
+  await getButton('Show on the map', '地図で見る').click();
+  await captureState('point-centered');
+
+  await getButton('Show the whole route', 'コース全体を表示').click();
+  await simulator.setLocation({ lat: points[0].lat + 0.2, lon: points[0].lon, accuracyM: 10 });
+  await captureState('outside-area');
+
+  await simulator.setPermission('location', 'denied');
+  await expect(
+    page.getByText(selectText('Location is off', '位置情報がオフです'), { exact: true }),
+  ).toBeVisible();
+  await captureState('location-off');
+});
+
+defineScenario('map-walk', async (context) => {
+  const { page, simulator, selectText, captureState } = context;
+  const { areas, getButton, openArea } = await openAreaList(context);
+  const [area] = areas.toSorted((first, second) => second.durationMin - first.durationMin);
+  await openArea(area);
+  await walkAlongRoute(page, area, 0, 0);
+  await captureState('before-start');
+
+  await getButton('Start walk', '散策を開始').click();
+  await expect(getButton('Stop', '終了')).toBeVisible();
+  const position = await walkAlongRoute(page, area, 0, 0.3);
+  await captureState('walking');
+
+  for (const longitudeOffset of [0.002, 0.0021, 0.0022]) {
+    await simulator.advanceClock(5000);
+    await simulator.setLocation({
+      ...position,
+      lon: position.lon + longitudeOffset,
+      accuracyM: 35,
+    });
+  }
+  await captureState('off-route');
+
+  await walkAlongRoute(page, area, 0.3, 0.7);
+  await simulator.setGpsSignalEnabled(false);
+  await simulator.advanceClock(180_000);
+  await captureState('stale-position');
+
+  await page.getByRole('tab', { name: selectText('Home', 'ホーム') }).click();
+  await captureState('home');
+
+  await simulator.advanceClock(6 * 3_600_000);
+  await simulator.setGpsSignalEnabled(true);
+  const [notification] = await simulator.listNotifications();
+  await simulator.openNotification(notification.id);
+  await expect(getButton('Stop', '終了')).toBeVisible();
+  await captureState('paused');
+
+  await getButton('Continue walk', /^散策を(再開|続ける)/).click();
+  await getButton('Stop', '終了').click();
+  await captureState('stop-confirmation');
+
+  await getButton('Keep walking', '続ける').click();
+  await walkAlongRoute(page, area, 0.7, 1);
+  await captureState('finish');
+
+  await getButton('End walk', '散策を終える').click();
+  await expect(getButton('Done', '完了')).toBeVisible();
+  await captureState('summary');
+});
