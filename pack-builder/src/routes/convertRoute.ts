@@ -3,15 +3,16 @@ import type { RouteFields } from '@yamabiko/schema';
 import type { Position } from 'geojson';
 
 import { InvalidFileError } from '../problems';
-import { joinSegments } from './joinSegments';
+import { assertContinuity } from './assertContinuity';
 import { parseRouteFeatures } from './parseRouteFeatures';
+import { type Segment, selectSegments } from './selectSegments';
 
 /** About 0.1 m. */
 const DEGREE_FRACTION_DIGITS = 6;
 
-function readPositions(sourceBytes: Uint8Array): Position[] {
+function readSegments(sourceBytes: Uint8Array): Segment[] {
   try {
-    return joinSegments(parseRouteFeatures(sourceBytes));
+    return selectSegments(parseRouteFeatures(sourceBytes));
   } catch (cause) {
     throw new InvalidFileError('a well-formed GPX, KML or GeoJSON file', { cause });
   }
@@ -32,7 +33,8 @@ function isValidPosition(position: Position): boolean {
  * @throws InvalidFileError when the file has no usable line.
  */
 export function convertRoute(sourceBytes: Uint8Array): RouteFields {
-  const positions = readPositions(sourceBytes);
+  const segments = readSegments(sourceBytes);
+  const positions = segments.flatMap((segment) => segment.positions);
   if (positions.length < 2) {
     throw new InvalidFileError(
       'a track or route of at least 2 positions (waypoints are not a route)',
@@ -43,6 +45,7 @@ export function convertRoute(sourceBytes: Uint8Array): RouteFields {
       'a route with longitudes from -180 to 180 and latitudes from -90 to 90',
     );
   }
+  if (segments[0].kind === 'unknown') assertContinuity(segments);
   // Drawing tools write 0 for every elevation when they have none.
   const hasElevation = positions.some((position) => position[2]);
   return buildRouteFields(

@@ -4,7 +4,7 @@ import type { MediaConverter } from '../media';
 import { convertRoute } from './convertRoute';
 
 /** Increment `revision` when a code change alters the output. */
-const ROUTE_SETTINGS = { revision: 1 };
+const ROUTE_SETTINGS = { revision: 2 };
 
 export const routeConverter: MediaConverter<RouteFields> = {
   cacheKey: JSON.stringify({ route: ROUTE_SETTINGS }),

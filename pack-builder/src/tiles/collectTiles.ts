@@ -6,7 +6,7 @@ import type { Area, TileSet } from '@yamabiko/schema';
 
 import type { ProblemCollector } from '../problems';
 import type { PackFiles } from '../publishing';
-import { isTileNearBounds } from './tileCoverage';
+import { isTileInBounds, isTileNearBounds } from './tileCoverage';
 import type { TileAddress } from './tileCoverage';
 
 interface TileFile extends TileAddress {
@@ -24,9 +24,10 @@ interface CollectedTiles {
 const TILE_PATH_PATTERN = /^tiles\/(\d+)\/(\d+)\/(\d+)\.(png|jpg)$/;
 
 async function listTileFiles(contentDirectory: string): Promise<TileFile[]> {
-  const tileDirectory = join(contentDirectory, 'tiles');
-  if (!existsSync(tileDirectory)) return [];
-  const entries = await readdir(tileDirectory, { recursive: true, withFileTypes: true });
+  const entries = await readdir(join(contentDirectory, 'tiles'), {
+    recursive: true,
+    withFileTypes: true,
+  });
   return entries.flatMap((entry) => {
     const path = relative(contentDirectory, join(entry.parentPath, entry.name)).replaceAll(
       sep,
@@ -45,10 +46,20 @@ export async function collectTiles(
   areas: Area[],
   problems: ProblemCollector,
 ): Promise<CollectedTiles> {
+  const files: PackFiles = new Map();
+  if (!existsSync(join(contentDirectory, 'tiles'))) return { files };
+
   const tiles = (await listTileFiles(contentDirectory)).filter((tile) =>
     areas.some((area) => isTileNearBounds(tile, area.bbox)),
   );
-  const files: PackFiles = new Map();
+  for (const { id, bbox, routeGeoJson } of areas) {
+    // An area without a route already has an error.
+    if (!routeGeoJson || tiles.some((tile) => isTileInBounds(tile, bbox))) continue;
+    problems.addWarning(
+      { file: 'tiles' },
+      `{z}/{x}/{y}.png or .jpg files that cover area "${id}" (bbox ${bbox.join(', ')}), which has no offline base map`,
+    );
+  }
   if (tiles.length === 0) return { files };
 
   const [{ extension }] = tiles;

@@ -1,5 +1,5 @@
 /** Decides which Web Mercator tiles an area needs. */
-import { METERS_PER_LATITUDE_DEGREE, RADIANS_PER_DEGREE } from '@yamabiko/schema';
+import { computeTileWidthM, RADIANS_PER_DEGREE } from '@yamabiko/schema';
 import type { BoundingBox } from '@yamabiko/schema';
 
 export interface TileAddress {
@@ -20,18 +20,20 @@ function projectLatitude(lat: number): number {
   return (1 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / Math.PI) / 2;
 }
 
-export function isTileNearBounds(
+export function isTileInBounds(
   { zoom, x, y }: TileAddress,
   [west, south, east, north]: BoundingBox,
+  marginTiles = 0,
 ): boolean {
-  const tilesPerAxis = 2 ** zoom;
-  const tileWidthM =
-    (360 * METERS_PER_LATITUDE_DEGREE * Math.cos(north * RADIANS_PER_DEGREE)) / tilesPerAxis;
-  const marginTiles = Math.max(MIN_MARGIN_TILES, MARGIN_M / tileWidthM);
   const isInRange = (index: number, start: number, end: number): boolean =>
-    index + 1 > start * tilesPerAxis - marginTiles && index < end * tilesPerAxis + marginTiles;
+    index + 1 > start * 2 ** zoom - marginTiles && index < end * 2 ** zoom + marginTiles;
   return (
     isInRange(x, projectLongitude(west), projectLongitude(east)) &&
     isInRange(y, projectLatitude(north), projectLatitude(south))
   );
+}
+
+export function isTileNearBounds(tile: TileAddress, bounds: BoundingBox): boolean {
+  const marginTiles = MARGIN_M / computeTileWidthM(bounds[3], tile.zoom);
+  return isTileInBounds(tile, bounds, Math.max(MIN_MARGIN_TILES, marginTiles));
 }

@@ -1,5 +1,5 @@
 import { parseRouteVertices } from '@yamabiko/schema';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { convertRoute } from '../convertRoute';
 
@@ -72,4 +72,28 @@ test.each([
   ['', 'well-formed'],
 ])('rejects %j', (text, expectedMessage) => {
   expect(() => readVertices(text)).toThrow(expectedMessage);
+});
+
+describe('KML with several lines', () => {
+  const buildKml = (lines, extraPlacemark = '') =>
+    `<kml xmlns:gx="http://www.google.com/kml/ext/2.2">${lines.map((line) => `<Placemark><LineString><coordinates>${line}</coordinates></LineString></Placemark>`).join('')}${extraPlacemark}</kml>`;
+  const OUTBOUND = '138,36 138,36.01';
+  const LOOP = '138,36 138,36.01 138.01,36.01 138,36';
+
+  test('lines that continue each other are joined', () => {
+    expect(readVertices(buildKml([OUTBOUND, '138,36.01005 138,36']))).toHaveLength(4);
+  });
+
+  test('a recorded track takes precedence over a drawn line', () => {
+    const track =
+      '<Placemark><gx:Track><when>2024-05-01T10:00:00Z</when><when>2024-05-01T11:00:00Z</when><gx:coord>138 1 0</gx:coord><gx:coord>138 2 0</gx:coord></gx:Track></Placemark>';
+    expect(readVertices(buildKml([OUTBOUND], track)).map(({ lat }) => lat)).toEqual([1, 2]);
+  });
+
+  test.each([
+    ['one-way route', OUTBOUND, 'line 2 starts 1112 m from the end of line 1'],
+    ['loop', LOOP, 'line 2 repeats line 1'],
+  ])('a plan and a track of the same %s are refused', (_name, line, expectedMessage) => {
+    expect(() => readVertices(buildKml([line, line]))).toThrow(expectedMessage);
+  });
 });

@@ -37,3 +37,14 @@ test('mixed tile extensions are an error', async () => {
     expect.stringContaining('expected the extension'),
   ]);
 });
+
+test.each([
+  ['tiles/13/7243/3214.png', 0],
+  ['tiles/13/7245/3214.png', 1],
+  ['tiles/std/13/7243/3214.png', 1],
+])('%s gives %i warnings of an area without tiles', async (path, expectedCount) => {
+  const { warnings } = await buildPack(await createBuildOptions({ [path]: TILE }));
+  expect(
+    warnings.filter(({ expectation }) => expectation.includes('no offline base map')),
+  ).toHaveLength(expectedCount);
+});

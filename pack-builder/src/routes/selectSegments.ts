@@ -2,12 +2,18 @@ import type { Geometry, Position } from 'geojson';
 
 import type { RouteFeature } from './parseRouteFeatures';
 
-interface Segment {
+export interface Segment {
   positions: Position[];
   /** NaN when the segment has no timestamps. */
   startTimeMs: number;
-  isPlannedRoute: boolean;
+  /** Only GPX and timestamps tell a recorded track from a planned route. */
+  kind: 'track' | 'plannedRoute' | 'unknown';
 }
+
+const GPX_KINDS: Record<string, Segment['kind'] | undefined> = {
+  trk: 'track',
+  rte: 'plannedRoute',
+};
 
 function listLines(geometry: Geometry | null): Position[][] {
   switch (geometry?.type) {
@@ -26,20 +32,22 @@ function listSegments({ geometry, properties }: RouteFeature): Segment[] {
   // togeojson gives a flat array of timestamps for one line, and an array for each of several.
   const times: string[] | string[][] = properties?.coordinateProperties?.times ?? [];
   const timesByLine = (Array.isArray(times[0]) ? times : [times]) as string[][];
+  const kind = GPX_KINDS[properties?._gpxType] ?? (times.length > 0 ? 'track' : 'unknown');
   return listLines(geometry).map((positions, lineIndex) => ({
     positions,
     startTimeMs: Date.parse(timesByLine[lineIndex]?.[0]),
-    isPlannedRoute: properties?._gpxType === 'rte',
+    kind,
   }));
 }
 
-/** Prefers tracks to planned routes. Joins in time order when all have times, else in file order. */
-export function joinSegments(features: RouteFeature[]): Position[] {
-  const allSegments = features.flatMap(listSegments);
-  const trackSegments = allSegments.filter((segment) => !segment.isPlannedRoute);
+/** Prefers tracks to other lines. Sorts by time when all have times, else keeps the file order. */
+export function selectSegments(features: RouteFeature[]): Segment[] {
+  const allSegments = features
+    .flatMap(listSegments)
+    .filter(({ positions }) => positions.length > 0);
+  const trackSegments = allSegments.filter(({ kind }) => kind === 'track');
   const segments = trackSegments.length > 0 ? trackSegments : allSegments;
-  if (segments.every((segment) => Number.isFinite(segment.startTimeMs))) {
-    segments.sort((left, right) => left.startTimeMs - right.startTimeMs);
-  }
-  return segments.flatMap((segment) => segment.positions);
+  return segments.every((segment) => Number.isFinite(segment.startTimeMs))
+    ? segments.toSorted((left, right) => left.startTimeMs - right.startTimeMs)
+    : segments;
 }
