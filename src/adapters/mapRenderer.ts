@@ -21,6 +21,8 @@ export interface MapMarker extends Coordinate {
   /** Absent on a decorative marker. */
   accessibilityLabel?: string;
   isPressable?: boolean;
+  /** Draws the marker to the right of its coordinate, clear of another marker there. */
+  isDisplaced?: boolean;
   /** Clockwise from north. */
   rotationDeg?: number;
   fillColor: string;

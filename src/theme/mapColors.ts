@@ -29,7 +29,7 @@ export type MapColors = typeof LIGHT_MAP_COLORS;
 const DARK_MAP_COLORS: MapColors = {
   ...LIGHT_MAP_COLORS,
   background: DARK_COLORS.blankMapBackground,
-  tileTint: 'rgba(4, 18, 38, 0.6)',
+  tileTint: 'rgba(0, 36, 44, 0.58)',
   legendBackground: 'rgba(17, 24, 39, 0.72)',
   route: '#2DD4BF',
   routeCasing: '#06201F',

@@ -59,7 +59,7 @@ defineScenario('map-walk', async (context) => {
   const position = await walkAlongRoute(page, area, 0, 0.3);
   await captureState('walking');
 
-  for (const longitudeOffset of [0.002, 0.0021, 0.0022]) {
+  for (const longitudeOffset of [0.0028, 0.0029, 0.003]) {
     await simulator.advanceClock(5000);
     await simulator.setLocation({
       ...position,
@@ -84,7 +84,7 @@ defineScenario('map-walk', async (context) => {
   await expect(getButton('Stop', '終了')).toBeVisible();
   await captureState('paused');
 
-  await getButton('Continue walk', /^散策を(再開|続ける)/).click();
+  await getButton('Continue walk', '散策を再開').click();
   await getButton('Stop', '終了').click();
   await captureState('stop-confirmation');
 

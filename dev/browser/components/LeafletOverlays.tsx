@@ -4,7 +4,7 @@ import { memo, type ReactElement, useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 
 import type { MapCircle, MapLine, MapMarker } from '@/adapters';
-import { MARKER_FRAMES, SceneMarkerView } from '@/adapters/native/components/SceneMarkerView';
+import { getMarkerFrame, SceneMarkerView } from '@/adapters/native/components/SceneMarkerView';
 
 import { attachLayer, convertToLatLng } from './leafletMap';
 
@@ -84,7 +84,7 @@ export const LeafletMarker = memo(function LeafletMarker({
     return () => void layer.off('click');
   }, [layer, id, onPress]);
 
-  const { width, anchorY } = MARKER_FRAMES[marker.shape];
+  const { anchorX, anchorY } = getMarkerFrame(marker);
   const Tag = isPressable ? 'button' : 'div';
   return createPortal(
     <Tag
@@ -94,7 +94,7 @@ export const LeafletMarker = memo(function LeafletMarker({
       data-testid={`map-marker-${id}`}
       style={{
         position: 'absolute',
-        left: -width / 2,
+        left: -anchorX,
         top: -anchorY,
         padding: 0,
         border: 0,

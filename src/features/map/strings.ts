@@ -42,6 +42,7 @@ export const MAP_STRINGS = defineStrings({
     formatProfileDescription: (lowest: string, highest: string) =>
       `Elevation profile, between ${lowest} and ${highest}`,
     formatCurrentElevation: (elevation: string) => `Now ${elevation}`,
+    formatAbout: (areaName: string) => `About ${areaName}`,
     points: 'Along the way',
     passed: 'Passed',
     formatInSeason: (month: string) => `In season in ${month}`,
@@ -99,6 +100,7 @@ export const MAP_STRINGS = defineStrings({
     formatAscent: (ascent) => `のぼり ${ascent}`,
     formatProfileDescription: (lowest, highest) => `標高グラフ。最低${lowest}、最高${highest}`,
     formatCurrentElevation: (elevation) => `現在 ${elevation}`,
+    formatAbout: (areaName) => `${areaName}について`,
     points: '見どころ',
     passed: '通過',
     formatInSeason: (month) => `${month}に見られる生きもの`,

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Marker } from 'react-native-maps';
 
 import { convertCoordinate } from './mapCamera';
-import { MARKER_FRAMES, SceneMarkerView } from './SceneMarkerView';
+import { getMarkerFrame, SceneMarkerView } from './SceneMarkerView';
 import type { MapMarker } from '../../mapRenderer';
 
 /** Android draws a marker into a bitmap, so the key changes with its appearance to redraw it. */
@@ -18,13 +18,13 @@ export const SceneMarker = memo(function SceneMarker({
   onPress,
   ...marker
 }: SceneMarkerProps): ReactElement {
-  const { height, anchorY } = MARKER_FRAMES[marker.shape];
+  const { width, height, anchorX, anchorY } = getMarkerFrame(marker);
   return (
     <Marker
       coordinate={convertCoordinate(marker)}
       // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
-      anchor={{ x: 0.5, y: anchorY / height }}
-      centerOffset={{ x: 0, y: height / 2 - anchorY }}
+      anchor={{ x: anchorX / width, y: anchorY / height }}
+      centerOffset={{ x: width / 2 - anchorX, y: height / 2 - anchorY }}
       zIndex={marker.zIndex}
       accessibilityLabel={marker.accessibilityLabel}
       onPress={marker.isPressable ? () => onPress(marker.id) : undefined}

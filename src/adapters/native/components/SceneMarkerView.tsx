@@ -7,24 +7,30 @@ import { FONT_FAMILIES, ICON_SIZES, RADII, SHADOWS, SPACING, useMapColors } from
 
 import type { MapMarker } from '../../mapRenderer';
 
-/** The fixed box that a marker is drawn in. `anchorY` is its coordinate's distance from the top. */
+/** The fixed box that a marker is drawn in. The anchor is its coordinate's place in the box. */
 interface MarkerFrame {
   width: number;
   height: number;
+  anchorX: number;
   anchorY: number;
 }
 
 const TARGET_FRAME = { width: 44, height: 44, anchorY: 22 };
 
-export const MARKER_FRAMES: Record<MapMarker['shape'], MarkerFrame> = {
+const MARKER_FRAMES: Record<MapMarker['shape'], Omit<MarkerFrame, 'anchorX'>> = {
   arrow: { width: 12, height: 12, anchorY: 6 },
   callout: { width: 140, height: 56, anchorY: 49 },
-  beacon: TARGET_FRAME,
-  cluster: { ...TARGET_FRAME, width: 64 },
+  beacon: { ...TARGET_FRAME, width: 52 },
+  cluster: { ...TARGET_FRAME, width: 76 },
   point: TARGET_FRAME,
   selectedPoint: { width: 52, height: 52, anchorY: 26 },
   position: TARGET_FRAME,
 };
+
+export function getMarkerFrame({ shape, isDisplaced }: MapMarker): MarkerFrame {
+  const frame = MARKER_FRAMES[shape];
+  return { ...frame, anchorX: isDisplaced ? 0 : frame.width / 2 };
+}
 
 export function SceneMarkerView(marker: MapMarker): ReactElement {
   const { width, height } = MARKER_FRAMES[marker.shape];
@@ -98,7 +104,7 @@ const styles = StyleSheet.create({
   cluster: { height: 26, gap: 3, paddingHorizontal: 6 },
   position: { width: 22, height: 22, borderWidth: 3 },
   halo: { position: 'absolute', width: 36, height: 36, borderRadius: RADII.pill, opacity: 0.22 },
-  arrow: { width: 5, height: 5, borderTopWidth: 2, borderLeftWidth: 2 },
+  arrow: { width: 6, height: 6, borderTopWidth: 2, borderLeftWidth: 2 },
   calloutFrame: { justifyContent: 'flex-end' },
   callout: {
     height: 23,

@@ -22,7 +22,7 @@ import {
 } from '@/theme';
 
 import { PointNumber } from './PointNumber';
-import { layOutProfile, PLOT_HEIGHT } from '../domain/profilePlot';
+import { layOutProfile, PLOT_HEIGHT, type PlotPoint, separateBadges } from '../domain/profilePlot';
 import { formatElevation } from '../formatters';
 import { MAP_STRINGS } from '../strings';
 
@@ -41,6 +41,10 @@ const AXIS_LABEL_PROPS = {
   color: 'secondaryText',
   allowFontScaling: false,
 } as const;
+
+function computePlacement({ x, y }: PlotPoint, size: number): ViewStyle {
+  return { position: 'absolute', left: x - size / 2, top: y - size / 2 };
+}
 
 export function ElevationChart({
   course: { route, points },
@@ -63,11 +67,10 @@ export function ElevationChart({
     y: plot.projectElevation(elevationM),
   }));
   const gridLines = lowest.y - highest.y >= LABEL_HEIGHT ? [lowest, highest] : [highest];
-
-  function computePlacement(offsetM: number, size: number): ViewStyle {
-    const { x, y } = plot.projectOffset(offsetM);
-    return { position: 'absolute', left: x - size / 2, top: y - size / 2 };
-  }
+  const pointCenters = separateBadges(
+    points.map(({ offsetsM }) => plot.projectOffset(offsetsM[0])),
+    POINT_SIZE,
+  );
 
   return (
     <View
@@ -113,12 +116,12 @@ export function ElevationChart({
           {label}
         </AppText>
       ))}
-      {points.map(({ id, number, offsetsM }) => (
+      {points.map(({ id, number }, index) => (
         <PointNumber
           key={id}
           number={number}
           size={POINT_SIZE}
-          style={computePlacement(offsetsM[0], POINT_SIZE)}
+          style={computePlacement(pointCenters[index], POINT_SIZE)}
         />
       ))}
       {position && (
@@ -127,7 +130,7 @@ export function ElevationChart({
           style={[
             styles.dot,
             { backgroundColor: mapColors.position },
-            computePlacement(position.offsetM, DOT_SIZE),
+            computePlacement(plot.projectOffset(position.offsetM), DOT_SIZE),
           ]}
         />
       )}

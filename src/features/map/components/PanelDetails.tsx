@@ -37,7 +37,12 @@ export const PanelDetails = memo(function PanelDetails({
       {course.profile && (
         <ElevationSection course={course} profile={course.profile} position={position} />
       )}
-      <AppText>{localizeField(course.area, 'description', language)}</AppText>
+      <View style={styles.section}>
+        <AppText role="heading" variant="section">
+          {MAP_STRINGS[language].formatAbout(localizeField(course.area, 'name', language))}
+        </AppText>
+        <AppText>{localizeField(course.area, 'description', language)}</AppText>
+      </View>
       {walkId !== undefined && <GuidanceHistoryList walkId={walkId} />}
       {course.points.length > 0 && (
         <View style={styles.section}>

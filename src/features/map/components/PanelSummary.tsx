@@ -6,7 +6,7 @@ import { Button, ProgressBar } from '@/components/ui';
 import { formatDistance, PROGRESS_STRINGS } from '@/features/walk';
 import { StartWalkButton, type WalkProgress } from '@/features/walk/ui';
 import { COMMON_STRINGS, formatKilometers, useLanguage } from '@/i18n';
-import { SPACING } from '@/theme';
+import { RADII, SPACING } from '@/theme';
 
 import { Statistic } from './Statistic';
 import { MAP_STRINGS } from '../strings';
@@ -47,7 +47,7 @@ export function PanelSummary({ area, progress, onStop }: PanelSummaryProps): Rea
             style={styles.stopButton}
           />
         )}
-        {progress?.walk.status !== 'active' && (
+        {!progress && (
           <View style={styles.cell}>
             <StartWalkButton areaId={area.id} />
           </View>
@@ -59,6 +59,7 @@ export function PanelSummary({ area, progress, onStop }: PanelSummaryProps): Rea
           accessibilityLabel={PROGRESS_STRINGS[language].routeProgress}
         />
       )}
+      {progress?.walk.status === 'expired' && <StartWalkButton areaId={area.id} />}
     </View>
   );
 }
@@ -73,5 +74,5 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
   },
   cell: { flexGrow: 1, maxWidth: '100%' },
-  stopButton: { paddingHorizontal: SPACING.md },
+  stopButton: { paddingHorizontal: SPACING.md, borderRadius: RADII.control },
 });

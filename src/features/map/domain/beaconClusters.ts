@@ -1,11 +1,11 @@
-import type { BoundingBox, Coordinate } from '@yamabiko/schema';
+import { type BoundingBox, computeDistanceM, type Coordinate } from '@yamabiko/schema';
 import Supercluster from 'supercluster';
 
 import type { MapCamera, MapMarker } from '@/adapters';
 import type { Language } from '@/i18n';
 import type { MapColors } from '@/theme';
 
-import { MAX_ZOOM } from './mapCamera';
+import { computeMetersPerDp, MAX_ZOOM } from './mapCamera';
 import { buildMarker } from './sceneMarkers';
 import { MAP_STRINGS } from '../strings';
 
@@ -18,6 +18,8 @@ export interface BeaconSpot {
 }
 
 const CLUSTER_OPTIONS = { radius: 48, extent: 256, maxZoom: MAX_ZOOM - 1 };
+/** A point's marker this near would cover the spot. */
+const OVERLAP_DISTANCE_DP = 22;
 const WORLD_BOUNDS: BoundingBox = [-180, -90, 180, 90];
 
 export function createBeaconIndex(beacons: readonly Coordinate[]): BeaconIndex {
@@ -33,6 +35,7 @@ export function createBeaconIndex(beacons: readonly Coordinate[]): BeaconIndex {
 
 export function listBeaconSpots(
   index: BeaconIndex,
+  points: readonly Coordinate[],
   zoom: number,
   colors: MapColors,
   language: Language,
@@ -40,7 +43,9 @@ export function listBeaconSpots(
   const strings = MAP_STRINGS[language];
   return index.getClusters(WORLD_BOUNDS, zoom).map(({ geometry, properties }) => {
     const [lon, lat] = geometry.coordinates;
-    const base = { lat, lon, isPressable: true, fillColor: colors.beacon };
+    const overlapM = OVERLAP_DISTANCE_DP * computeMetersPerDp({ center: { lat, lon }, zoom });
+    const isDisplaced = points.some((point) => computeDistanceM(point, { lat, lon }) < overlapM);
+    const base = { lat, lon, isDisplaced, isPressable: true, fillColor: colors.beacon };
     if (!properties.cluster) {
       const id = `beacon-${properties.beaconIndex}`;
       return {

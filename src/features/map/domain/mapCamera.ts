@@ -3,6 +3,7 @@ import {
   type BoundingBox,
   computeDistanceM,
   computeTileWidthM,
+  METERS_PER_LATITUDE_DEGREE,
   type TileSet,
 } from '@yamabiko/schema';
 
@@ -25,8 +26,10 @@ export const MAX_ZOOM = 20;
 const MIN_ZOOM = 5;
 const MAX_FIT_ZOOM = 18;
 const TILE_SIZE_DP = 256;
-/** Room on each side for markers, callouts and the map controls. */
-const FIT_PADDING_DP = 56;
+/** Room on each side for markers and callouts. */
+const FIT_PADDING_DP = 58;
+/** Further room at the bottom for the scale bar and the attribution. */
+const LEGEND_PADDING_DP = 20;
 const MIN_FIT_SIZE_DP = 80;
 const MAX_SCALE_BAR_WIDTH_DP = 90;
 
@@ -43,10 +46,17 @@ export function computeFitCamera(
   const heightM = computeDistanceM({ ...center, lat: south }, { ...center, lat: north });
   const metersPerDp = Math.max(
     widthM / Math.max(MIN_FIT_SIZE_DP, viewport.width - 2 * FIT_PADDING_DP),
-    heightM / Math.max(MIN_FIT_SIZE_DP, viewport.height - 2 * FIT_PADDING_DP),
+    heightM / Math.max(MIN_FIT_SIZE_DP, viewport.height - 2 * FIT_PADDING_DP - LEGEND_PADDING_DP),
   );
-  const zoom = Math.log2(computeMetersPerDp({ center, zoom: 0 }) / metersPerDp);
-  return { center, zoom: Math.min(MAX_FIT_ZOOM, zoom) };
+  const zoom = Math.min(
+    MAX_FIT_ZOOM,
+    Math.log2(computeMetersPerDp({ center, zoom: 0 }) / metersPerDp),
+  );
+  const southwardShiftM = (LEGEND_PADDING_DP / 2) * computeMetersPerDp({ center, zoom });
+  return {
+    center: { ...center, lat: center.lat - southwardShiftM / METERS_PER_LATITUDE_DEGREE },
+    zoom,
+  };
 }
 
 /** Zooming out stops where the tiles do, unless the whole route needs more room. */

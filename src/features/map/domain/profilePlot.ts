@@ -7,20 +7,44 @@ import {
   type TravelDirection,
 } from '@/features/walk';
 
+export interface PlotPoint {
+  x: number;
+  y: number;
+}
+
 interface ProfilePlot {
   /** SVG path data. */
   linePath: string;
   areaPath: string;
   projectElevation(elevationM: number): number;
-  projectOffset(offsetM: number): { x: number; y: number };
+  projectOffset(offsetM: number): PlotPoint;
 }
 
 export const PLOT_HEIGHT = 92;
 const TOP_MARGIN = 16;
 const BOTTOM_MARGIN = 14;
 /** Keeps a nearly level route from looking like a mountain. */
-const MIN_ELEVATION_SPAN_M = 40;
+const MIN_ELEVATION_SPAN_M = 25;
 const SEGMENT_COUNT = 160;
+const MIN_BADGE_SEPARATION = 0.7;
+
+/** Moves each badge vertically until it is clear of those before it, so that near points stay legible. */
+export function separateBadges(centers: readonly PlotPoint[], size: number): PlotPoint[] {
+  const placedCenters: PlotPoint[] = [];
+  for (const { x, y } of centers) {
+    const clearY = [y, y + size, y - size, y + 2 * size].find(
+      (candidateY) =>
+        candidateY >= size / 2 &&
+        candidateY <= PLOT_HEIGHT - size / 2 &&
+        placedCenters.every(
+          (placed) =>
+            Math.hypot(placed.x - x, placed.y - candidateY) >= size * MIN_BADGE_SEPARATION,
+        ),
+    );
+    placedCenters.push({ x, y: clearY ?? y });
+  }
+  return placedCenters;
+}
 
 export function layOutProfile(
   route: RouteModel,
@@ -36,7 +60,7 @@ export function layOutProfile(
     return PLOT_HEIGHT - BOTTOM_MARGIN - fraction * (PLOT_HEIGHT - TOP_MARGIN - BOTTOM_MARGIN);
   }
 
-  function projectOffset(offsetM: number): { x: number; y: number } {
+  function projectOffset(offsetM: number): PlotPoint {
     return {
       x: (Math.abs(offsetM - startOffsetM) / Math.max(1, route.lengthM)) * width,
       y: projectElevation(getElevationM(profile, offsetM)),

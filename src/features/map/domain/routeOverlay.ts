@@ -22,8 +22,8 @@ import { computeMetersPerDp, type Viewport } from './mapCamera';
 import { buildMarker } from './sceneMarkers';
 import { MAP_STRINGS } from '../strings';
 
-const LINE_WIDTH_DP = 7;
-const CASING_WIDTH_DP = 11;
+const LINE_WIDTH_DP = 8;
+const CASING_WIDTH_DP = 12;
 const ARROW_SPACING_DP = 64;
 const ARROW_RADIUS_DP = 6;
 

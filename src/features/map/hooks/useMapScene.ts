@@ -58,8 +58,8 @@ export function useMapScene({
     [catalog, area],
   );
   const beaconSpots = useMemo(
-    () => listBeaconSpots(beaconIndex, zoomLevel, colors, language),
-    [beaconIndex, zoomLevel, colors, language],
+    () => listBeaconSpots(beaconIndex, points, zoomLevel, colors, language),
+    [beaconIndex, points, zoomLevel, colors, language],
   );
   const fixedMarkers = useMemo(
     () => [

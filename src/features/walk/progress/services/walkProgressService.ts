@@ -1,4 +1,5 @@
 /** Applies each fix of the active walk, persists the result and raises off-route alerts. */
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppAdapters, LocationFix, Unsubscribe } from '@/adapters';
@@ -66,6 +67,8 @@ export function createWalkProgressService({
 }: WalkProgressDependencies): WalkProgressService {
   const store = createStore<{ snapshot: ProgressSnapshot | null }>(() => ({ snapshot: null }));
   const alertDisplays = new Set<symbol>();
+  const writeMutex = new Mutex();
+  let isWriteQueued = false;
   let savedAtMs = -Infinity;
 
   function findWalkCourse(): Course | undefined {
@@ -75,17 +78,22 @@ export function createWalkProgressService({
     return catalog && area ? getCourse(catalog, area) : undefined;
   }
 
-  function saveSnapshot(): void {
+  async function writeSnapshot(): Promise<void> {
+    isWriteQueued = false;
     const { snapshot } = store.getState();
+    await (snapshot
+      ? appDatabase.runStatement('REPLACE INTO walk_progress VALUES (1, ?)', [
+          JSON.stringify(snapshot),
+        ])
+      : appDatabase.runStatement('DELETE FROM walk_progress'));
+  }
+
+  /** A batch of fixes shares one write, so that it cannot delay other users of the database. */
+  function saveSnapshot(): void {
     savedAtMs = clock.getTimeMs();
-    runDetached(
-      'saveSnapshot',
-      snapshot
-        ? appDatabase.runStatement('REPLACE INTO walk_progress VALUES (1, ?)', [
-            JSON.stringify(snapshot),
-          ])
-        : appDatabase.runStatement('DELETE FROM walk_progress'),
-    );
+    if (isWriteQueued) return;
+    isWriteQueued = true;
+    runDetached('writeSnapshot', writeMutex.runExclusive(writeSnapshot));
   }
 
   function deliverAlert(areaId: string, vector: RouteVector): void {
