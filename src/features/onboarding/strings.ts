@@ -20,20 +20,20 @@ export const ONBOARDING_STRINGS = defineStrings({
         title: 'Find the trail beacons',
         purpose:
           'Bluetooth picks up small beacons beside the trail, which point out turns, birds and plants nearby.',
-        note: 'Guidance starts only when you start a walk.',
+        note: 'Guidance runs only during a walk.',
       },
       notifications: {
         title: 'Walk with your head up',
         purpose:
           'Notifications bring you that guidance as you pass, even with your phone in your pocket.',
-        note: 'You can change all of these in Settings.',
+        note: 'You can change these in Settings.',
       },
     },
   },
   ja: {
     welcomeTitle: 'やまびこへようこそ',
     welcomeMessage:
-      '山の散策マップ、野鳥の鳴き声、植物図鑑をひとつに。一度ダウンロードすれば、圏外でも使えます。',
+      '散策マップ、野鳥の声、植物図鑑をひとつに。ダウンロードすれば圏外でも使えます。',
     getStarted: 'はじめる',
     allow: '許可する',
     skip: 'スキップ',
@@ -41,13 +41,12 @@ export const ONBOARDING_STRINGS = defineStrings({
     permissions: {
       location: {
         title: '現在地がわかります',
-        purpose: '位置情報を使って散策マップに現在地を表示し、コースを外れたときにお知らせします。',
+        purpose: '位置情報でマップに現在地を表示し、コースを外れたときにお知らせします。',
         note: 'アプリが現在地を送信することはありません。',
       },
       bluetooth: {
         title: '見どころをご案内',
-        purpose:
-          'Bluetoothで道ぞいのビーコンを見つけ、分かれ道や、近くで見られる野鳥・植物をご案内します。',
+        purpose: 'Bluetoothで道ぞいのビーコンを見つけ、道順や近くの野鳥・植物をご案内します。',
         note: 'ご案内するのは散策中だけです。',
       },
       notifications: {

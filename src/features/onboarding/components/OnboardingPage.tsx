@@ -67,7 +67,7 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
   page: { justifyContent: 'center', maxWidth: 460 },
   card: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.lg },
   regularCard: { gap: SPACING.lg, minHeight: 560, padding: SPACING.xxl },
-  controls: { alignSelf: 'stretch', gap: SPACING.md, marginTop: 'auto' },
+  controls: { alignSelf: 'stretch', gap: SPACING.md, marginTop: 'auto', paddingTop: SPACING.sm },
   dots: { flexDirection: 'row', alignSelf: 'center', gap: SPACING.sm },
   dot: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: colors.controlBorder },
   currentDot: { width: 24, backgroundColor: colors.actionText },

@@ -1,11 +1,13 @@
 /** The parts that the rows of Settings and of its lists share. */
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText, Icon, type IconName, Touchable } from '@/components/ui';
 import { defineThemedStyles, RADII, SHADOWS, SPACING, useThemedStyles } from '@/theme';
 
 const ICON_FRAME_SIZE = 36;
+/** In a narrower window, or with larger text, the text needs the icon's room. */
+const MIN_WIDTH_WITH_ICON = 340;
 
 export interface RowContentProps {
   label: string;
@@ -25,9 +27,10 @@ export function RowContent({
   children,
 }: RowContentProps): ReactElement {
   const styles = useThemedStyles(ROW_STYLES);
+  const { width, fontScale } = useWindowDimensions();
   return (
     <>
-      {icon && (
+      {icon && width >= MIN_WIDTH_WITH_ICON * fontScale && (
         <View style={[styles.iconFrame, styles[`${iconTone}Tint`]]}>
           <Icon name={icon} color={`${iconTone}Text`} />
         </View>

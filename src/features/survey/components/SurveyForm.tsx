@@ -60,7 +60,7 @@ export function SurveyForm({ items }: { items: SurveyItem[] }): ReactElement {
     <ScrollPage ref={scrollViewRef} onLayout={() => scrollToCard(editedCardRef.current)}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
         <View style={styles.introduction}>
-          <Illustration name="welcome" size={72} />
+          <Illustration name="welcome" size={56} />
           <View style={styles.introductionText}>
             <AppText role="heading" variant="section">
               {strings.introductionTitle}
