@@ -9,17 +9,15 @@ import { FakeAudioPlayer } from './FakeAudioPlayer';
 import { FakeBackgroundTaskScheduler } from './FakeBackgroundTaskScheduler';
 import { FakeBeaconScanner } from './FakeBeaconScanner';
 import { FakeClock, flushPromises } from './FakeClock';
-import { FakeDatePicker } from './FakeDatePicker';
+import { FAKE_COMPONENTS } from './fakeComponents';
 import { FakeFileExporter } from './FakeFileExporter';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeLocationProvider } from './FakeLocationProvider';
-import { FakeMapRenderer } from './FakeMapRenderer';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakeNotificationScheduler } from './FakeNotificationScheduler';
 import { FakePackFileStore } from './FakePackFileStore';
 import { FakePackServer } from './FakePackServer';
 import { FakePermissionProvider } from './FakePermissionProvider';
-import { FakePhotoPager, FakePhotoViewer } from './FakePhotoComponents';
 import { FakeSurveyServer } from './FakeSurveyServer';
 import { InMemoryDatabase } from './InMemoryDatabase';
 
@@ -33,7 +31,7 @@ function bindToProcess<Adapter extends object>(
     (...callArguments: unknown[]) =>
       appProcess.isTerminated
         ? new Promise(() => undefined)
-        : Reflect.get(adapter, name)(...callArguments),
+        : Reflect.get(adapter as object, name)(...callArguments),
   ]);
   return Object.fromEntries(boundMethods) as Adapter;
 }
@@ -66,11 +64,16 @@ export class FakeDevice {
   };
   private appProcess = { isTerminated: true };
 
-  /** Terminates any running process, and creates services that have not been initialized. */
-  async startProcess() {
+  /** Terminates any running process, and returns the adapters of a new one. */
+  async createProcessAdapters() {
     await this.terminateProcess();
     this.appProcess = { isTerminated: false };
-    return createAppServices(this.createAdapters());
+    return this.createAdapters();
+  }
+
+  /** Terminates any running process, and creates services that have not been initialized. */
+  async startProcess() {
+    return createAppServices(await this.createProcessAdapters());
   }
 
   async launchApp() {
@@ -99,12 +102,7 @@ export class FakeDevice {
       bindToProcess(adapter, this.appProcess);
     return {
       configuration: { serverUrl: 'https://park.test', appVersion: '1.0.0' },
-      components: {
-        MapRenderer: FakeMapRenderer,
-        PhotoPager: FakePhotoPager,
-        PhotoViewer: FakePhotoViewer,
-        DatePicker: FakeDatePicker,
-      },
+      components: FAKE_COMPONENTS,
       appLifecycle: bindAdapter(this.appLifecycle),
       archiveDownloader: bindAdapter(this.packServer),
       audioPlayer: bindAdapter(this.audioPlayer),

@@ -9,7 +9,6 @@ import {
 import type { BeaconAdvertisement, LocationFix } from '@/adapters';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils';
 
-import { getIdentityKey } from './beaconIdentity';
 import type { MonitoredBeacon, Monitoring } from './monitoring';
 
 const MAX_FIX_AGE_MS = 30 * MS_PER_SECOND;
@@ -29,7 +28,7 @@ export function findTriggeredBeacon(
   nowMs: number,
 ): MonitoredBeacon | undefined {
   if (nowMs >= monitoring.expiresAtMs) return undefined;
-  const beacon = monitoring.beaconsByIdentity.get(getIdentityKey(advertisement));
+  const beacon = monitoring.findBeacon(advertisement);
   return beacon && isAtTriggerStrength(beacon, advertisement.rssi) ? beacon : undefined;
 }
 

@@ -4,7 +4,7 @@ import type { Beacon, BeaconMessage } from '@yamabiko/schema';
 import type { PackCatalog } from '@/features/content-pack';
 import { getExpiryTimeMs, type Walk } from '@/features/walk';
 
-import { getIdentityKey } from './beaconIdentity';
+import { type BeaconIdentity, createBeaconLookup, listBeaconUuids } from './beaconIdentity';
 
 export interface MonitoredBeacon extends Beacon {
   message: BeaconMessage;
@@ -13,7 +13,8 @@ export interface MonitoredBeacon extends Beacon {
 export interface Monitoring {
   walkId: string;
   expiresAtMs: number;
-  beaconsByIdentity: ReadonlyMap<string, MonitoredBeacon>;
+  uuids: readonly string[];
+  findBeacon(identity: BeaconIdentity): MonitoredBeacon | undefined;
   /** The beacons that a position can also trigger. */
   fallbackBeacons: readonly MonitoredBeacon[];
 }
@@ -34,12 +35,13 @@ export function buildMonitoring({
     return null;
   const beacons = catalog.listAreaBeacons(walk.areaId).flatMap((beacon) => {
     const message = catalog.getMessage(beacon.messageId);
-    return message ? [{ ...beacon, message }] : [];
+    return message ? [{ message, ...beacon }] : [];
   });
   return {
     walkId: walk.id,
     expiresAtMs: getExpiryTimeMs(walk),
-    beaconsByIdentity: new Map(beacons.map((beacon) => [getIdentityKey(beacon), beacon])),
+    uuids: listBeaconUuids(beacons),
+    findBeacon: createBeaconLookup(beacons),
     fallbackBeacons: beacons.filter(({ fallbackRadiusM = 0 }) => fallbackRadiusM > 0),
   };
 }

@@ -1,9 +1,9 @@
 /** Collects signal strengths for Beacon check. It stores nothing and never notifies. */
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { AppAdapters, BeaconAdvertisement, Unsubscribe } from '@/adapters';
+import type { BeaconAdvertisement, Unsubscribe } from '@/adapters';
 
-import type { ScanController } from './scanController';
+import type { ScanController, ScanDependencies } from './scanController';
 import type { BeaconCheckState, BeaconReading } from '../domain/beaconCheck';
 import { getIdentityKey } from '../domain/beaconIdentity';
 import { isRssiReading } from '../domain/beaconRules';
@@ -19,11 +19,7 @@ export interface BeaconCheckService {
 }
 
 export function createBeaconCheckService(
-  {
-    appLifecycle,
-    beaconScanner,
-    clock,
-  }: Pick<AppAdapters, 'appLifecycle' | 'beaconScanner' | 'clock'>,
+  { appLifecycle, beaconScanner, clock, location }: ScanDependencies,
   scanController: ScanController,
 ): BeaconCheckService {
   const store = createStore<BeaconCheckState>(() => ({ readings: new Map(), updatedAtMs: 0 }));
@@ -49,11 +45,14 @@ export function createBeaconCheckService(
       if (uuids.includes(advertisement.uuid)) recordReading(advertisement);
     });
     const releaseScan = scanController.acquireScan(uuids);
+    // The location services switch is polled only while the position is in use.
+    const releasePosition = location.acquirePosition();
     publishReadings();
     return () => {
       stopScan = null;
       cancelPublication?.();
       releaseScan();
+      releasePosition();
       unsubscribe();
     };
   }

@@ -13,7 +13,6 @@ import {
   type GuidanceState,
 } from './guidanceDispatcher';
 import { createScanController, type ScanDependencies, type ScanState } from './scanController';
-import { listBeaconUuids } from '../domain/beaconIdentity';
 import { findTriggeredBeacon, listFallbackTriggers } from '../domain/beaconRules';
 import { buildMonitoring, type Monitoring, type MonitoringInputs } from '../domain/monitoring';
 
@@ -53,9 +52,7 @@ export function createGuidanceService(dependencies: GuidanceDependencies): Guida
     previousFix = null;
     // Acquiring before releasing keeps a scan for the same UUIDs running.
     const releasePreviousScan = releaseScan;
-    releaseScan =
-      monitoring &&
-      scanController.acquireScan(listBeaconUuids([...monitoring.beaconsByIdentity.values()]));
+    releaseScan = monitoring && scanController.acquireScan(monitoring.uuids);
     releasePreviousScan?.();
   }
 
