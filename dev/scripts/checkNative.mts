@@ -5,8 +5,8 @@ import path from 'node:path';
 
 import { checkAndroidProject } from './native-checks/checkAndroidProject.mts';
 import { checkAutolinking } from './native-checks/checkAutolinking.mts';
+import { checkPhoneEntryBundles, checkProductionBundles } from './native-checks/checkBundles.mts';
 import { checkIosProject } from './native-checks/checkIosProject.mts';
-import { checkProductionBundles } from './native-checks/checkProductionBundles.mts';
 import { generateNativeProjects } from './native-checks/generateNativeProjects.mts';
 
 /** Prints the outcome. A failure sets the exit code and resolves to null, so later checks run. */
@@ -39,6 +39,9 @@ try {
   }
   await runCheck('Production Hermes bundles', () =>
     checkProductionBundles(path.join(temporaryDirectory, 'export')),
+  );
+  await runCheck('dev:phone bundles', () =>
+    checkPhoneEntryBundles(path.join(temporaryDirectory, 'phone-export')),
   );
 } finally {
   await rm(temporaryDirectory, { recursive: true, force: true });

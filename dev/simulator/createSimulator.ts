@@ -35,6 +35,8 @@ export interface Simulator {
   deviceStore: DeviceStore;
   adapters: SimulatedAdapters;
   replayer: RouteReplayer;
+  /** True on a phone, where permissions, notifications, the network and the screen lock are real. */
+  hasNativeSystem: boolean;
 }
 
 export function createSimulator(
@@ -45,6 +47,7 @@ export function createSimulator(
   const beaconScanner = createSimulatedBeaconScanner(deviceStore);
   return {
     deviceStore,
+    hasNativeSystem: false,
     replayer: createRouteReplayer(deviceStore, clock, beaconScanner),
     adapters: {
       ...createSimulatedNetwork(deviceStore, networkClients),

@@ -10,6 +10,7 @@ import { NotificationsCard } from './NotificationsCard';
 import { PermissionsCard } from './PermissionsCard';
 import { PositionCard } from './PositionCard';
 import { WalkCard } from './WalkCard';
+import { useSimulator } from '../simulatorContext';
 
 interface SimulatorPanelProps {
   /** Called after an action whose result is in the app, so that a panel that covers it can close. */
@@ -18,6 +19,7 @@ interface SimulatorPanelProps {
 
 /** The simulator's controls, in two columns where they fit. The parent scrolls. */
 export function SimulatorPanel({ onShowApp }: SimulatorPanelProps): ReactElement {
+  const { hasNativeSystem } = useSimulator();
   return (
     <View testID="simulator-panel" style={styles.panel}>
       <WalkCard onReplayStart={onShowApp} />
@@ -25,11 +27,11 @@ export function SimulatorPanel({ onShowApp }: SimulatorPanelProps): ReactElement
         <View style={styles.column}>
           <BeaconCard />
           <PositionCard />
-          <NotificationsCard onOpen={onShowApp} />
+          {!hasNativeSystem && <NotificationsCard onOpen={onShowApp} />}
         </View>
         <View style={styles.column}>
-          <DeviceCard />
-          <PermissionsCard />
+          {!hasNativeSystem && <DeviceCard />}
+          {!hasNativeSystem && <PermissionsCard />}
           <ClockCard />
         </View>
       </View>

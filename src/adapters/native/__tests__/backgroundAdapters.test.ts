@@ -1,7 +1,9 @@
 import { registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 
+import { flushPromises } from '../../../../test/fakes/FakeClock';
 import { createExpoBackgroundTaskScheduler } from '../expoBackgroundTaskScheduler';
 import { createExpoLocationProvider } from '../expoLocationProvider';
 
@@ -31,10 +33,34 @@ const createLocation = (accuracy) => ({
   timestamp: 1000.4,
 });
 const EXPECTED_FIX = { lat: 35.6, lon: 139.2, accuracyM: 8, timestampMs: 1000 };
+let platformOverride;
 
 beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
+afterEach(() => platformOverride?.restore());
 
 describe('location provider', () => {
+  test.each(['startBackgroundUpdates', 'stopBackgroundUpdates'])(
+    'a headless Android runtime always has one task run open, until %s',
+    async (methodName) => {
+      platformOverride = jest.replaceProperty(Platform, 'OS', 'android');
+      const provider = createExpoLocationProvider();
+      const [, runTask] = defineTask.mock.lastCall;
+      let openRunCount = 0;
+      async function emitLocation() {
+        openRunCount++;
+        void runTask({ data: { locations: [createLocation(8)] } }).then(() => openRunCount--);
+        await flushPromises();
+      }
+
+      await emitLocation();
+      await emitLocation();
+      expect(openRunCount).toBe(1);
+      await provider[methodName](SERVICE_TEXT);
+      await emitLocation();
+      expect(openRunCount).toBe(0);
+    },
+  );
+
   test('watches without a distance filter or a system dialog', async () => {
     const [onFix, onError, remove] = [jest.fn(), jest.fn(), jest.fn()];
     Location.watchPositionAsync.mockResolvedValue({ remove });

@@ -1,14 +1,17 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { createExpoNotificationScheduler } from '../expoNotificationScheduler';
 
 let mockLastResponse = null;
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   DEFAULT_ACTION_IDENTIFIER: 'default',
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  getPresentedNotificationsAsync: async () => [{ request: { identifier: 'n1' } }],
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
   getLastNotificationResponse: () => mockLastResponse,
   clearLastNotificationResponse: () => (mockLastResponse = null),
@@ -45,6 +48,20 @@ test('presents immediately on the high-importance channel', async () => {
     content: { ...content, sound: true },
     trigger: { channelId },
   });
+});
+
+test('rejects only while the Android channel is blocked', async () => {
+  const platformOverride = jest.replaceProperty(Platform, 'OS', 'android');
+  const { presentNotification } = createExpoNotificationScheduler();
+  Notifications.getNotificationChannelAsync.mockResolvedValue({ importance: 2 });
+  await expect(presentNotification({ id: 'n1' })).rejects.toThrow('"walk-guidance" is blocked');
+  Notifications.getNotificationChannelAsync.mockResolvedValue({ importance: 6 });
+  await expect(presentNotification({ id: 'n1' })).resolves.toBeUndefined();
+  platformOverride.restore();
+});
+
+test('lists the ids of the presented notifications', async () => {
+  expect(await createExpoNotificationScheduler().listPresentedIds()).toEqual(['n1']);
 });
 
 test('reports the cold-start tap and later taps once, and replays none', () => {
