@@ -1,6 +1,7 @@
 import type { PermissionName } from '@/adapters';
 import type { StatusLineProps } from '@/components/ui';
 import { useAppServices } from '@/context';
+import { getPermissionAction } from '@/features/permissions';
 import { usePermissionStatus } from '@/features/permissions/ui';
 import { useLocalizedStrings } from '@/i18n';
 import { runDetached } from '@/utils';
@@ -10,13 +11,13 @@ import { STATUS_STRINGS } from '../strings';
 /** Shows the permission dialog if the OS still offers it, and otherwise the system settings. */
 export function useAllowAction(name: PermissionName): StatusLineProps['action'] {
   const { permissions } = useAppServices();
-  const { state, canAskAgain } = usePermissionStatus(name);
+  const permissionAction = getPermissionAction(usePermissionStatus(name));
   return {
     label: useLocalizedStrings(STATUS_STRINGS).allow,
     onPress: () =>
       runDetached(
         `allowing ${name}`,
-        state !== 'granted' && canAskAgain
+        permissionAction === 'request'
           ? permissions.requestPermission(name)
           : permissions.openSystemSettings(),
       ),
