@@ -11,3 +11,20 @@
 [role='slider'] {
   touch-action: none;
 }
+
+/*
+ * On a phone, the tabs keep their layout beneath another screen. With `display: none`, their
+ * virtualized lists would measure every row as empty and lose the scroll position.
+ */
+[aria-hidden='true'][style*='display: none']:has([role='tablist']) {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* A browser fetches a font on first use, and the first scientific name may be shown offline. */
+body::after {
+  content: 'a';
+  position: fixed;
+  visibility: hidden;
+  font-family: NotoSans_400Regular_Italic;
+}
