@@ -71,6 +71,6 @@ export function foldPartialRomaji(romaji: string): string[] {
   const foldedRomaji = foldRomaji(romaji);
   const alternatives = (CONTINUATIONS[romaji.slice(-1)] ?? [])
     .map((continuation) => foldRomaji(romaji + continuation))
-    .filter((alternative) => !alternative.startsWith(foldedRomaji));
+    .filter((alternative) => !alternative.includes(foldedRomaji));
   return [foldedRomaji, ...alternatives];
 }

@@ -4,11 +4,15 @@ import { z } from 'zod';
 import { foldRomaji, romanizeKana } from './romaji';
 
 /**
- * `text` and `romaji` hold one value a line. A name is padded with a space at each end, so that a
+ * A search key holds one value a line. A name is padded with a space at each end, so that a
  * substring test finds an exact or prefix match; a value that is not a name has no space.
  */
 const searchKeysSchema = z.object({
-  text: z.string(),
+  /** The values that contain a character outside ASCII. */
+  japanese: z.string(),
+  /** The ASCII text of every value, and the lines of `romaji`. */
+  ascii: z.string(),
+  /** The reading and the family in folded romaji. */
   romaji: z.string(),
   /** Sort keys, compared by code unit. */
   gojuonOrder: z.string(),
@@ -77,6 +81,14 @@ function buildGojuonOrder(reading: string): string {
   return baseKana === reading ? reading : `${baseKana} ${reading}`;
 }
 
+export function hasNonAscii(text: string): boolean {
+  return /[^ -~]/.test(text);
+}
+
+function extractAscii(text: string): string {
+  return text.replace(/[^!-~]+/g, ' ').trim();
+}
+
 function joinValues(names: string[], otherValues: string[]): string {
   const nameLines = names.filter(Boolean).map((name) => ` ${name} `);
   const otherLines = otherValues.flatMap((value) => value.split(' ')).filter(Boolean);
@@ -95,12 +107,19 @@ export function buildSearchFields(species: SpeciesNames): Required<SearchFields>
   const nameRomaji = romanizeReading(nameKana);
   const romaji = nameRomaji.toLowerCase();
   const familyRomaji = (families[0].match(/[ぁ-ゖー]+/g) ?? []).map(romanizeKana);
-  const otherRomaji = [...listSuffixesInsideLongVowels(romaji), ...familyRomaji];
+  const foldedName = foldRomaji(extractAscii(romaji));
+  const otherRomaji = [...listSuffixesInsideLongVowels(romaji), ...familyRomaji]
+    .map(extractAscii)
+    .map(foldRomaji);
   return {
     nameRomaji,
     searchKeys: {
-      text: joinValues(names, families),
-      romaji: joinValues([foldRomaji(romaji)], otherRomaji.map(foldRomaji)),
+      japanese: joinValues(names.filter(hasNonAscii), families.filter(hasNonAscii)),
+      ascii: joinValues(
+        [...names.map(extractAscii), foldedName],
+        [...families.map(extractAscii), ...otherRomaji],
+      ),
+      romaji: joinValues([foldedName], otherRomaji),
       gojuonOrder: buildGojuonOrder(names[0]),
       alphabeticalOrder: normalizeSearchText(nameEn || nameRomaji),
     },

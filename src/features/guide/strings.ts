@@ -24,7 +24,7 @@ export const GUIDE_STRINGS = defineStrings({
     searchHint: 'Try part of a name in English, Japanese or romaji, or the scientific name.',
     formatHiddenCount: (count: number) => `The filters hide ${formatInteger(count)} species.`,
     formatOtherGuideHint: (guideName: string, count: number) =>
-      `${guideName} has ${formatEnglishCount(count, 'match', 'matches')}.`,
+      `Found ${formatEnglishCount(count, 'match', 'matches')} in ${guideName}.`,
     formatOpenGuide: (guideName: string) => `Search in ${guideName}`,
     clearSearch: 'Clear search',
     clearFilters: 'Clear filters',
@@ -50,7 +50,7 @@ export const GUIDE_STRINGS = defineStrings({
 
     noMatches: { bird: '該当する野鳥が見つかりません', plant: '該当する植物が見つかりません' },
     emptyGuide: 'この図鑑にはまだ掲載がありません',
-    searchHint: '名前の一部や、ローマ字、英名、学名でも検索できます。',
+    searchHint: '名前の一部やローマ字でも検索できます。',
     formatHiddenCount: (count) => `絞り込みを解除すると${formatInteger(count)}種が表示されます。`,
     formatOtherGuideHint: (guideName, count) =>
       `${guideName}図鑑に${formatInteger(count)}種見つかりました。`,

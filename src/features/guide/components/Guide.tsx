@@ -54,7 +54,8 @@ export function Guide({
     setIsDialogOpen(true);
   }
 
-  if (index.length === 0) return <EmptyState illustration="notFound" title={strings.emptyGuide} />;
+  if (index.species.length === 0)
+    return <EmptyState illustration="notFound" title={strings.emptyGuide} />;
   return (
     <>
       <View style={[styles.search, { paddingHorizontal }]}>

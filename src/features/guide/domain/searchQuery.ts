@@ -1,83 +1,61 @@
-/** Compiles the text of the search field to tests on a species' search keys. */
+/** Translates the text of the search field to substrings of a species' search keys. */
 import {
   foldPartialRomaji,
+  hasNonAscii,
   normalizeSearchText,
   romanizeKana,
-  type SearchKeys,
 } from '@yamabiko/schema';
 
-type KeyPredicate = (keys: SearchKeys) => boolean;
+export type SearchKeyName = 'japanese' | 'ascii' | 'romaji';
 
-export interface SearchQuery {
-  /** A species matches if its keys pass every predicate. */
-  predicates: KeyPredicate[];
-  /** Returns a value of `MATCH_RANKS`. */
-  rankMatch(keys: SearchKeys): number;
+export interface KeySubstring {
+  keyName: SearchKeyName;
+  text: string;
 }
 
-export const MATCH_RANKS = {
-  exactName: 0,
-  exactWord: 1,
-  namePrefix: 2,
-  wordPrefix: 3,
-  substring: 4,
-} as const;
+interface SearchQuery {
+  /** A species matches if its keys contain at least one substring of every condition. */
+  conditions: KeySubstring[][];
+  /** Spellings of the whole query, which rank the matches. */
+  phrases: KeySubstring[];
+}
 
 const ROMAJI_PATTERN = /^[a-z ]+$/;
 const KANA_PATTERN = /^[ぁ-ゖー]+$/;
-/** Japanese text followed by letters that the input method has not converted yet. */
-const HALF_CONVERTED_PATTERN = /^(.*[\u3041-\u9fff])[a-z]+$/;
+/** A Japanese character followed by letters that the input method has not converted yet. */
+const HALF_CONVERTED_PATTERN = /([\u3041-\u9fff])[a-z]+$/;
 
-function removeUnconvertedLetters(text: string): string {
-  return text.replace(HALF_CONVERTED_PATTERN, '$1');
-}
-
-function compileRomajiPredicate(romaji: string): KeyPredicate {
-  const spellings = foldPartialRomaji(romaji);
-  return (keys) => {
-    for (let index = 0; index < spellings.length; index++) {
-      if (keys.romaji.includes(spellings[index])) return true;
-    }
-    return false;
+function getLiteralSubstring(text: string): KeySubstring {
+  return {
+    keyName: hasNonAscii(text) ? 'japanese' : 'ascii',
+    text: text.replace(HALF_CONVERTED_PATTERN, '$1'),
   };
 }
 
-function compileTerm(term: string): KeyPredicate[] {
-  if (ROMAJI_PATTERN.test(term)) {
-    const matchesRomaji = compileRomajiPredicate(term);
-    return [(keys) => keys.text.includes(term) || matchesRomaji(keys)];
-  }
-  const convertedText = removeUnconvertedLetters(term);
-  const matchesText: KeyPredicate = (keys) => keys.text.includes(convertedText);
-  return convertedText !== term && KANA_PATTERN.test(convertedText)
-    ? [matchesText, compileRomajiPredicate(romanizeKana(term))]
-    : [matchesText];
+function listRomajiSubstrings(romaji: string): KeySubstring[] {
+  if (!ROMAJI_PATTERN.test(romaji)) return [];
+  return foldPartialRomaji(romaji).map((text) => ({ keyName: 'romaji', text }));
 }
 
-function compileRanking(phrase: string): (key: string) => number {
-  const wordPrefix = ` ${phrase}`;
-  const exactWord = ` ${phrase} `;
-  const namePrefix = `\n ${phrase}`;
-  const exactName = `\n ${phrase} \n`;
-  return (key) => {
-    if (!key.includes(wordPrefix)) return MATCH_RANKS.substring;
-    if (key.includes(exactWord)) {
-      return key.includes(exactName) ? MATCH_RANKS.exactName : MATCH_RANKS.exactWord;
-    }
-    return key.includes(namePrefix) ? MATCH_RANKS.namePrefix : MATCH_RANKS.wordPrefix;
-  };
+/** The `ascii` key includes the romaji, so the literal text needs no second search there. */
+function listSpellings(text: string, romajiSubstrings: KeySubstring[]): KeySubstring[] {
+  return [getLiteralSubstring(text), ...romajiSubstrings.filter((romaji) => romaji.text !== text)];
+}
+
+function listTermConditions(term: string): KeySubstring[][] {
+  const spellings = listSpellings(term, listRomajiSubstrings(term));
+  const convertedText = spellings[0].text;
+  const isHalfConvertedKana = convertedText !== term && KANA_PATTERN.test(convertedText);
+  const romaji = isHalfConvertedKana ? listRomajiSubstrings(romanizeKana(term)) : [];
+  return romaji.length > 0 ? [spellings, romaji] : [spellings];
 }
 
 /** Returns null when `text` has nothing to search for. */
-export function compileSearchQuery(text: string): SearchQuery | null {
+export function parseSearchQuery(text: string): SearchQuery | null {
   const phrase = normalizeSearchText(text);
   if (phrase === '') return null;
-  const predicates = [...new Set(phrase.split(' '))].flatMap(compileTerm);
-  const rankText = compileRanking(removeUnconvertedLetters(phrase));
-  if (!ROMAJI_PATTERN.test(phrase)) return { predicates, rankMatch: (keys) => rankText(keys.text) };
-  const rankRomaji = compileRanking(foldPartialRomaji(phrase)[0]);
   return {
-    predicates,
-    rankMatch: (keys) => Math.min(rankText(keys.text), rankRomaji(keys.romaji)),
+    conditions: [...new Set(phrase.split(' '))].flatMap(listTermConditions),
+    phrases: listSpellings(phrase, listRomajiSubstrings(phrase).slice(0, 1)),
   };
 }

@@ -1,0 +1,109 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { toKatakana } from 'wanakana';
+
+import { foldPartialRomaji, foldRomaji } from '../romaji';
+import { buildSearchFields, normalizeSearchText, romanizeReading } from '../searchKeys';
+
+const PARAMETERS = { seed: 1, numRuns: 500 };
+
+const defineText = (characters: string) => fc.string({ unit: fc.constantFrom(...characters) });
+const defineRangeText = (min: number, max: number) =>
+  fc.string({ unit: fc.integer({ min, max }).map((codePoint) => String.fromCodePoint(codePoint)) });
+const typedText = fc.oneof(
+  fc.string({ unit: 'grapheme' }),
+  defineText("aZＨōÖ'’-・ 　\n\tうクｸﾞﾟ゛゜ハーｰ鶯𠮷\u3099\u0304"),
+);
+
+describe('normalizeSearchText', () => {
+  it.each([
+    ['ウグイス', 'うぐいす'],
+    ['ｳｸﾞｲｽ', 'うぐいす'],
+    ['ウク゛イス', 'うぐいす'],
+    ['ウグイス'.normalize('NFD'), 'うぐいす'],
+    ['　ＨＯＲＯＲＮＩＳ　 Diphone\n', 'horornis diphone'],
+    ['Ōruri', 'oruri'],
+    ['Pallas’s Leaf-Warbler', 'pallass leaf warbler'],
+    ['ﾌﾞﾙｰﾍﾞﾘｰ', 'ぶるーべりー'],
+  ])('normalizes %j to %j', (text, expected) => {
+    expect(normalizeSearchText(text)).toBe(expected);
+  });
+
+  it('is idempotent', () => {
+    const property = fc.property(typedText.map(normalizeSearchText), (text) => {
+      expect(normalizeSearchText(text)).toBe(text);
+    });
+    fc.assert(property, PARAMETERS);
+  });
+
+  it('leaves only single spaces between words', () => {
+    const property = fc.property(typedText, (text) => {
+      expect(normalizeSearchText(text)).not.toMatch(/^ | $| {2}|[^\S ]/);
+    });
+    fc.assert(property, PARAMETERS);
+  });
+
+  const convertToFullWidth = (text: string) =>
+    text.replace(/[!-~]/g, (character) => String.fromCharCode(character.charCodeAt(0) + 0xfee0));
+
+  it.each([
+    ['case', defineRangeText(0x20, 0x7e), (text: string) => text.toUpperCase()],
+    ['the width of Latin text', defineRangeText(0x20, 0x7e), convertToFullWidth],
+    [
+      'the width of katakana',
+      defineRangeText(0xff66, 0xff9f),
+      (text: string) => text.normalize('NFKC'),
+    ],
+    ['kana script', defineRangeText(0x3041, 0x3094), (text: string) => toKatakana(text)],
+    ['surrounding whitespace', typedText, (text: string) => `　${text} \n`],
+  ])('ignores %s', (_name, arbitrary, convertText) => {
+    const property = fc.property(arbitrary, (text) => {
+      expect(normalizeSearchText(convertText(text))).toBe(normalizeSearchText(text));
+    });
+    fc.assert(property, PARAMETERS);
+  });
+});
+
+describe('romanizeReading', () => {
+  it.each([
+    ['しじゅうから', 'Shijuukara'],
+    ['ｶｯｺｳ', 'Kakkou'],
+    ['ふぇんねる', 'Fenneru'],
+    ['くろーばー', 'Kuroobaa'],
+  ])('romanizes %s as %s', (reading, expected) => {
+    expect(romanizeReading(reading)).toBe(expected);
+  });
+});
+
+describe('romaji folding', () => {
+  it.each([
+    ['shijukara', ['shijuukara', 'sijukara', 'sizyuukara', 'shijyuukara']],
+    ['oruri', ['ooruri', 'ohruri', 'oururi']],
+    ['tanpopo', ['tampopo', 'tannpopo']],
+    ['tsutsudori', ['tutudori']],
+    ['fukuro', ['hukurou', 'fukuroh']],
+    ['hatchotonbo', ['hacchoutombo', 'hattyoutonbo']],
+  ])('folds the spellings of %s', (expected, spellings) => {
+    expect(spellings.map(foldRomaji)).toEqual(spellings.map(() => expected));
+  });
+
+  it('lists each syllable that a trailing consonant can start', () => {
+    expect(foldPartialRomaji('koz')).toEqual(['koz', 'koj']);
+    expect(foldPartialRomaji('bush')).toEqual(['bush']);
+  });
+});
+
+describe('gojuonOrder', () => {
+  it('sorts as the Japanese collator does', () => {
+    const readings =
+      'かわせみ がびちょう かっこう かつおどり きじ きし きせきれい ばん はと ぱせり こーひー こおに こいか こげら しゃが しやん しゃんと'.split(
+        ' ',
+      );
+    const getKey = (nameKana: string) =>
+      buildSearchFields({ nameKana, nameJa: '', scientificName: '', family: '' }).searchKeys
+        .gojuonOrder;
+    expect(readings.toSorted((first, second) => (getKey(first) < getKey(second) ? -1 : 1))).toEqual(
+      readings.toSorted(new Intl.Collator('ja').compare),
+    );
+  });
+});
