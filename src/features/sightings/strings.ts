@@ -23,6 +23,7 @@ export const SIGHTING_STRINGS = defineStrings({
     note: 'Note',
     notePlaceholder: 'What did you notice? (optional)',
     save: 'Save',
+    saved: 'Saved',
     fieldErrors: {
       futureDate: 'Date cannot be in the future',
       invalidDate: 'Enter a valid date',
@@ -76,6 +77,7 @@ export const SIGHTING_STRINGS = defineStrings({
     note: 'メモ',
     notePlaceholder: '気づいたことや様子など（任意）',
     save: '保存',
+    saved: '保存しました',
     fieldErrors: {
       futureDate: '未来の日付は指定できません',
       invalidDate: '正しい日付を入力してください',

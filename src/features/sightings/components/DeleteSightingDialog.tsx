@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { ConfirmDialog, useAsyncAction } from '@/components/ui';
 import { useAppServices } from '@/context';
-import { COMMON_STRINGS, useLanguage } from '@/i18n';
+import { getSpeciesName } from '@/features/content-pack';
+import { COMMON_STRINGS, formatDate, useLanguage } from '@/i18n';
 
-import { describeSighting } from '../domain/describeSighting';
 import type { Sighting } from '../domain/sighting';
 import { SIGHTING_STRINGS } from '../strings';
 
@@ -20,6 +20,7 @@ export function DeleteSightingDialog({
   const { sightings } = useAppServices();
   const language = useLanguage();
   const strings = SIGHTING_STRINGS[language];
+  const speciesName = getSpeciesName(sighting.species, language);
   const deletion = useAsyncAction('deleteSighting', async () => {
     await sightings.deleteSighting(sighting.id);
     onClose();
@@ -28,7 +29,7 @@ export function DeleteSightingDialog({
     <ConfirmDialog
       isDestructive
       title={strings.deleteTitle}
-      message={`${describeSighting(sighting, language)}\n${strings.deleteWarning}`}
+      message={`${speciesName}\n${formatDate(sighting.seenOn, language)}\n\n${strings.deleteWarning}`}
       confirmLabel={COMMON_STRINGS[language].delete}
       isBusy={deletion.isPending}
       errorMessage={deletion.hasFailed ? strings.deleteFailed : undefined}

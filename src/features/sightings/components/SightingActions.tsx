@@ -6,8 +6,8 @@ import { IconButton } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { SPACING } from '@/theme';
 
-import { describeSighting } from '../domain/describeSighting';
 import type { Sighting } from '../domain/sighting';
+import { describeSighting } from '../domain/sightingLabels';
 import { SIGHTING_STRINGS } from '../strings';
 
 export interface SightingActionsProps {

@@ -10,7 +10,7 @@ import { RADII, SPACING } from '@/theme';
 import { AreaLabel } from './AreaLabel';
 import { SightingActions, type SightingActionsProps } from './SightingActions';
 import { SpeciesSummary } from './SpeciesSummary';
-import { describeSighting } from '../domain/describeSighting';
+import { describeSighting } from '../domain/sightingLabels';
 import { SIGHTING_STRINGS } from '../strings';
 
 export function SightingCard({ sighting, onRequestDelete }: SightingActionsProps): ReactElement {

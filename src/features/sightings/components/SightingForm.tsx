@@ -7,11 +7,11 @@ import { useAppServices } from '@/context';
 import { COMMON_STRINGS, useLanguage } from '@/i18n';
 import { SPACING } from '@/theme';
 
-import { AreaOptions } from './AreaOptions';
+import { AreaSelect } from './AreaSelect';
 import { SpeciesSummary } from './SpeciesSummary';
 import type { Sighting, SpeciesSnapshot } from '../domain/sighting';
 import { MAX_NOTE_LENGTH } from '../domain/sightingRules';
-import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useFormClosing } from '../hooks/useFormClosing';
 import { useSightingForm } from '../hooks/useSightingForm';
 import { SIGHTING_STRINGS } from '../strings';
 
@@ -27,7 +27,7 @@ export function SightingForm({ species, sighting }: SightingFormProps): ReactEle
   const language = useLanguage();
   const strings = SIGHTING_STRINGS[language];
   const form = useSightingForm(species, sighting);
-  const discardGuard = useDiscardGuard(form);
+  const closing = useFormClosing(form);
   const [isNoteFocused, setIsNoteFocused] = useState(false);
   const { seenOn, areaId, note } = form.controllers;
   return (
@@ -47,8 +47,9 @@ export function SightingForm({ species, sighting }: SightingFormProps): ReactEle
                 style={styles.cancelButton}
               />
               <Button
-                label={strings.save}
-                isBusy={form.isSaving || form.isSaved}
+                label={form.isSaved ? strings.saved : strings.save}
+                icon={form.isSaved ? 'checkmark-circle' : undefined}
+                isBusy={form.isSaving}
                 onPress={form.submitForm}
                 style={styles.saveButton}
               />
@@ -70,7 +71,7 @@ export function SightingForm({ species, sighting }: SightingFormProps): ReactEle
         {form.areas.length > 0 && (
           <View style={styles.field}>
             <AppText variant="label">{strings.area}</AppText>
-            <AreaOptions
+            <AreaSelect
               areas={form.areas}
               selectedAreaId={areaId.field.value}
               onChange={areaId.field.onChange}
@@ -91,15 +92,15 @@ export function SightingForm({ species, sighting }: SightingFormProps): ReactEle
           />
         </View>
       </SheetLayout>
-      {discardGuard.isConfirming && (
+      {closing.isConfirming && (
         <ConfirmDialog
           isDestructive
           title={strings.discardTitle}
           message={strings.discardMessage}
           confirmLabel={strings.discard}
           cancelLabel={strings.keepEditing}
-          onConfirm={discardGuard.confirmDiscard}
-          onCancel={discardGuard.cancelDiscard}
+          onConfirm={closing.confirmDiscard}
+          onCancel={closing.cancelDiscard}
         />
       )}
     </>

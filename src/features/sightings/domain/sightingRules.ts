@@ -18,7 +18,8 @@ export function findDateError(
   storedSeenOn?: string,
 ): 'invalidDate' | 'futureDate' | undefined {
   if (seenOn === storedSeenOn) return undefined;
-  if (seenOn < MIN_SEEN_ON || formatCalendarDate(seenOn) !== seenOn) return 'invalidDate';
+  const isCalendarDate = dayjs(seenOn).isValid() && formatCalendarDate(seenOn) === seenOn;
+  if (!isCalendarDate || seenOn < MIN_SEEN_ON) return 'invalidDate';
   return dayjs(seenOn).isAfter(nowMs, 'day') ? 'futureDate' : undefined;
 }
 

@@ -37,8 +37,12 @@ export function useSightingForm(species: SpeciesSnapshot, sighting?: Sighting): 
   const strings = useLocalizedStrings(SIGHTING_STRINGS);
   const catalog = useCatalog();
   const walkAreaId = useWalkAreaId();
-  const areas: AreaSnapshot[] = [...(catalog?.areas ?? [])];
-  if (sighting?.area && !catalog?.getArea(sighting.area.id)) areas.push(sighting.area);
+  // Fixed while the form is open, so that a pack update cannot remove the selected area.
+  const [areas] = useState((): AreaSnapshot[] => {
+    const packAreas = catalog?.areas ?? [];
+    const storedArea = sighting?.area;
+    return storedArea && !catalog?.getArea(storedArea.id) ? [...packAreas, storedArea] : packAreas;
+  });
 
   const { control, handleSubmit, formState } = useForm<FormValues>({
     mode: 'onChange',
@@ -66,7 +70,7 @@ export function useSightingForm(species: SpeciesSnapshot, sighting?: Sighting): 
     }),
   };
 
-  // A second tap that arrives between the save and the next render updates the same sighting.
+  // A second tap that arrives before the saved form closes updates the same sighting.
   const sightingIdRef = useRef(sighting?.id);
   const [isSaved, setIsSaved] = useState(false);
   async function saveValues({ seenOn, areaId, note }: FormValues): Promise<void> {
