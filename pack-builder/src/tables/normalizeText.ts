@@ -4,7 +4,7 @@
 export function cleanCellText(text: string): string {
   return text
     .replace(/[\u200B\uFEFF]/g, '')
-    .replace(/\r\n?/g, '\n')
+    .replace(/\r\n?|\v/g, '\n')
     .replace(/\P{M}\p{M}+/gu, (sequence) => sequence.normalize('NFC'))
     .trim();
 }

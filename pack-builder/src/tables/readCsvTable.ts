@@ -10,6 +10,7 @@ import { cleanCellText } from './normalizeText';
 import type { RawTable } from './tableRow';
 
 const DELIMITERS = [',', ';', '\t'];
+const UNPRINTABLE_PATTERN = /[^\P{Cc}\t\n]|\uFFFD/u;
 
 /** Decides by the header, because list cells and prose contain the other delimiters. */
 function selectDelimiter(text: string, columnNames: string[]): string {
@@ -37,6 +38,14 @@ export async function readCsvTable(
     problems.addError(
       { file, row: (quoteError.row ?? 0) + 1 },
       'a closing quotation mark at the end of the quoted cell',
+    );
+  }
+  const isUnprintable = (cell: string): boolean => UNPRINTABLE_PATTERN.test(cell);
+  const rowIndex = data.findIndex((cells) => cells.some(isUnprintable));
+  if (rowIndex >= 0) {
+    problems.addError(
+      { file, row: rowIndex + 1, value: data[rowIndex].find(isUnprintable) },
+      'UTF-8 or Shift_JIS text with no control character anywhere in the file',
     );
   }
   return { source: { file }, rows: data };

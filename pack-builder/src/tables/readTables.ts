@@ -31,9 +31,8 @@ function parseCandidates(
     );
     return undefined;
   }
-  const isBlank = !rawTable?.rows.some((cells) => cells.some(Boolean));
-  if (isBlank && OPTIONAL_TABLE_NAMES.includes(name)) return [];
   if (!rawTable) {
+    if (OPTIONAL_TABLE_NAMES.includes(name)) return [];
     problems.addError(
       { file: `${name}.csv` },
       `this file, or a sheet named ${name} in ${WORKBOOK_FILE_NAME}`,

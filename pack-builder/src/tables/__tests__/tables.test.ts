@@ -63,6 +63,12 @@ test.each([
     '写真,登山',
     'row 2, column initialValue: expected a subset of the options',
   ],
+  [
+    'park.csv',
+    'Kodama',
+    '\x1b[1mKodama',
+    'row 2: expected UTF-8 or Shift_JIS text with no control character',
+  ],
   ['survey.csv', ',3,', ',high,', 'row 3, column initialValue: expected an integer from 1 to 5'],
 ])(
   '%s with %j changed to %j has one error',
@@ -96,4 +102,10 @@ test('a missing table and a missing column hide no other problem and cause none'
       /survey.csv, row 2, column optionsEn: expected as many entries as options/,
     ].map((pattern) => expect.stringMatching(pattern)),
   );
+});
+
+test('an empty file is an error, also for an optional table', async () => {
+  expect(await collectProblemMessages(await createBuildOptions({ 'beacons.csv': '' }))).toEqual([
+    expect.stringContaining('beacons.csv: expected a header row with the columns id, uuid'),
+  ]);
 });
