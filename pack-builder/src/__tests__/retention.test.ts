@@ -11,7 +11,11 @@ import { generatePng } from '../../../dev/pack-server';
 import { MAX_UNUSED_AGE_MS } from '../buildCache';
 import { listArchiveUrls } from '../publishing';
 import { CONTENT_FILES, createBuildOptions, replaceInFile, writeFiles } from './contentFixture';
-import { readManifest, resolveArchivePath } from '../publishing/packDirectory';
+import {
+  listArchivedVersions,
+  readManifest,
+  resolveArchivePath,
+} from '../publishing/packDirectory';
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -38,6 +42,14 @@ test('the five newest versions and the previously published one stay complete', 
   expect(manifests.flatMap((manifest) => listMissingArchives(options, manifest))).toEqual(
     manifests.slice(0, 2).flatMap(({ url, parts }) => [url, parts[0].url]),
   );
+});
+
+test('the last version with a removed questionnaire item stays, for the survey export', async () => {
+  const options = await createBuildOptions();
+  for (const text of 'ab') await publishEdit(options, text);
+  await writeFiles(options.contentDirectory, replaceInFile('survey.csv', 'score,', 'rating,'));
+  for (const text of 'cdefgh') await publishEdit(options, text);
+  expect(await listArchivedVersions(options.outputDirectory)).toEqual([8, 7, 6, 5, 4, 2]);
 });
 
 test('a build deletes expired cache entries and temporary files, and no foreign file', async () => {

@@ -31,9 +31,10 @@ export async function compileContent(options: ConversionOptions): Promise<Compil
   const { tables, unavailableNames } = await readTables(contentDirectory, problemCollector);
   const converted = await convertFiles(tables, options, problemCollector);
   const records = assembleRecords(tables, converted);
-  const tiles = await collectTiles(contentDirectory, records.areas, problemCollector);
+  const areasWithRoutes = records.areas.filter((area) => area.routeGeoJson);
+  const tiles = await collectTiles(contentDirectory, areasWithRoutes, problemCollector);
   checkReferences(tables, records, unavailableNames, problemCollector);
-  checkLocations(tables, records.areas, problemCollector);
+  checkLocations(tables, areasWithRoutes, problemCollector);
   checkTranslations(tables, problemCollector);
   if (!unavailableNames.includes('calls')) checkCalls(tables, problemCollector);
 

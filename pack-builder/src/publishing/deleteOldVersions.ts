@@ -1,9 +1,15 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import type { Manifest } from '@yamabiko/schema';
+import type { Manifest, SurveyItem } from '@yamabiko/schema';
+import JSZip from 'jszip';
 
-import { deleteFileIfOlder, listFileNames, TEMPORARY_FILE_PATTERN } from '../fileSystem';
+import {
+  deleteFileIfOlder,
+  listFileNames,
+  readOptionalFile,
+  TEMPORARY_FILE_PATTERN,
+} from '../fileSystem';
 import { buildWholePackUrl, listArchiveUrls } from './buildManifest';
 import {
   listManifestVersions,
@@ -12,24 +18,44 @@ import {
   resolveManifestPath,
 } from './packDirectory';
 
-export const RETAINED_VERSION_COUNT = 5;
+const RETAINED_VERSION_COUNT = 5;
 
 const PART_FILE_PATTERN = /^[0-9a-f]{64}\.zip$/;
 /** A younger temporary file may belong to a running build. */
 const MAX_TEMPORARY_FILE_AGE_MS = 3_600_000;
 
+async function listSurveyItemIds(
+  packDirectory: string,
+  manifest: Manifest | undefined,
+): Promise<string[]> {
+  const documentPart = manifest?.parts?.[0];
+  const bytes =
+    documentPart && (await readOptionalFile(resolveArchivePath(packDirectory, documentPart.url)));
+  const json = bytes && (await (await JSZip.loadAsync(bytes)).file('survey.json')?.async('string'));
+  return (JSON.parse(json ?? '[]') as SurveyItem[]).map(({ id }) => id);
+}
+
 /**
- * Keeps the newest versions and that of `publishedManifest`, which phones may still be downloading. Deletes
- * only files that a build wrote.
+ * Keeps the newest versions; that of `publishedManifest`, which phones may still be downloading; and
+ * the last version with each questionnaire item, from which the survey export reads its label.
  */
 export async function deleteOldVersions(
   packDirectory: string,
   publishedManifest: Manifest | undefined,
 ): Promise<void> {
   const retainedManifests = [publishedManifest];
+  const retainedItemIds = new Set<string>();
   for (const [index, version] of (await listManifestVersions(packDirectory)).entries()) {
-    if (index < RETAINED_VERSION_COUNT || version === publishedManifest?.version) {
-      retainedManifests.push(await readManifest(packDirectory, version));
+    const manifest = await readManifest(packDirectory, version);
+    const itemIds = await listSurveyItemIds(packDirectory, manifest);
+    const hasRemovedItem = itemIds.some((id) => !retainedItemIds.has(id));
+    if (
+      index < RETAINED_VERSION_COUNT ||
+      version === publishedManifest?.version ||
+      hasRemovedItem
+    ) {
+      retainedManifests.push(manifest);
+      for (const id of itemIds) retainedItemIds.add(id);
     } else {
       await rm(resolveArchivePath(packDirectory, buildWholePackUrl(version)), { force: true });
       await rm(resolveManifestPath(packDirectory, version), { force: true });

@@ -39,9 +39,7 @@ export function checkLocations(
   problems: ProblemCollector,
 ): void {
   const routesByAreaId = new Map(
-    areas
-      .filter((area) => area.routeGeoJson)
-      .map((area) => [area.id, parseRouteVertices(area.routeGeoJson)]),
+    areas.map((area) => [area.id, parseRouteVertices(area.routeGeoJson)]),
   );
   for (const row of [...points, ...beacons]) {
     const { areaId, lat, lon } = row.values;
