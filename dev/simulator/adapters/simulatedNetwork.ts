@@ -19,7 +19,10 @@ export function createSimulatedNetwork(
     const abortRequest = (): void => controller.abort();
     if (callerSignal?.aborted) abortRequest();
     callerSignal?.addEventListener('abort', abortRequest);
-    const unsubscribe = subscribeToValue(store, isDeviceOnline, abortRequest);
+    // A request that starts on reconnect is also notified of that same change.
+    const unsubscribe = subscribeToValue(store, isDeviceOnline, (isOnline) => {
+      if (!isOnline) abortRequest();
+    });
     try {
       return await sendRequest(controller.signal);
     } catch (error) {
