@@ -7,6 +7,7 @@ import {
 
 import type { LocationFix } from '@/adapters';
 import {
+  createRouteModel,
   getRemainingM,
   interpolateCoordinate,
   type RouteModel,
@@ -46,6 +47,13 @@ export function translateCoordinate({ lat, lon }: Coordinate, eastM: number, nor
     lat: lat + northM / METERS_PER_LATITUDE_DEGREE,
     lon: lon + eastM / computeMetersPerLongitudeDegree(lat),
   };
+}
+
+/** Adds a detour that runs for 50 m at 100 m east of the route's easternmost vertex. */
+export function insertDetour({ vertices }: RouteModel): RouteModel {
+  const eastmost = vertices.reduce((best, vertex) => (vertex.lon > best.lon ? vertex : best));
+  const detour = [-25, 25].map((northM) => translateCoordinate(eastmost, 100, northM));
+  return createRouteModel(vertices.toSpliced(vertices.indexOf(eastmost), 0, eastmost, ...detour));
 }
 
 export function generateFixes(

@@ -1,6 +1,7 @@
 import { FIXED_PACK_CONTENT } from '../../../../../dev/pack-server';
 import {
   generateFixes,
+  insertDetour,
   replayFixes,
   translateCoordinate,
 } from '../../../../../test/fakes/walkReplay';
@@ -148,7 +149,9 @@ describe('progress', () => {
 describe('off-route alert', () => {
   test.each([
     ['a 100 m detour', [0, 100, 100, 100, 100, 100, 100, 0], 5, 1],
-    ['two detours', [0, 100, 100, 100, 39, 100, 100, 100], 5, 2],
+    ['two detours', [0, 100, 100, 100, 0, 100, 100, 100], 5, 2],
+    ['a return to 39 m between detours', [0, 100, 100, 100, 39, 39, 100, 100, 100], 5, 2],
+    ['one noisy fix at 39 m during a detour', [0, 60, 60, 60, 39, 60, 60, 60], 5, 1],
     ['a return to 45 m between detours', [0, 100, 100, 100, 45, 100, 100, 100], 5, 1],
     ['positions that alternate between 45 and 55 m', [0, ...Array(20).fill([45, 55]).flat()], 0, 0],
     ['slow alternation between 45 and 55 m', [0, ...Array(9).fill([45, 55, 55, 55]).flat()], 0, 1],
@@ -159,6 +162,10 @@ describe('off-route alert', () => {
     ['an approach to the route', [300, 250, 200, 150, 100], 5, 0],
   ])('%s', (_name, distancesM, accuracyM, expectedCount) => {
     expect(replayDistances(distancesM, accuracyM).alertCount).toBe(expectedCount);
+  });
+
+  test.each([1, 2, 3, 4, 5])('a noisy 100 m detour gives one alert (seed %i)', (seed) => {
+    expect(replayFixes(LOOP, generateFixes(insertDetour(LOOP), { seed })).alertCount).toBe(1);
   });
 
   test('gives the distance and bearing back', () => {

@@ -44,6 +44,8 @@ export const INITIAL_TRACKING_STATE: TrackingState = {
 };
 
 const ON_ROUTE_THRESHOLD_M = 40;
+/** Beyond this, clearing an alert takes two fixes, so that noise cannot make one deviation two. */
+const CERTAIN_RETURN_THRESHOLD_M = 20;
 const OFF_ROUTE_THRESHOLD_M = 50;
 const OFF_ROUTE_FIX_COUNT = 3;
 const ASSUMED_ACCURACY_M = 20;
@@ -112,7 +114,11 @@ export function applyFix(route: RouteModel, state: TrackingState, fix: LocationF
   const { cellIndex, distanceM } = findRouteCell(route, state.match, observation);
   const isDistant = distanceM - accuracyM > OFF_ROUTE_THRESHOLD_M;
   if (accuracyM > MAX_USABLE_ACCURACY_M && !isDistant) return state;
-  if (distanceM <= ON_ROUTE_THRESHOLD_M)
+  const isReturnUnconfirmed =
+    state.isOffRoute &&
+    distanceM > CERTAIN_RETURN_THRESHOLD_M &&
+    (state.vectorToRoute?.distanceM ?? 0) > ON_ROUTE_THRESHOLD_M;
+  if (distanceM <= ON_ROUTE_THRESHOLD_M && !isReturnUnconfirmed)
     return applyOnRouteFix(route, state, observation, distanceM);
 
   const distantFixCount = isDistant ? state.distantFixCount + 1 : 0;
