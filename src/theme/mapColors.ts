@@ -5,7 +5,7 @@ import { useDesignTokens } from './useDesignTokens';
 const LIGHT_MAP_COLORS = {
   background: LIGHT_COLORS.blankMapBackground,
   tileTint: null as string | null,
-  legendBackground: 'rgba(255, 255, 255, 0.78)',
+  legendBackground: 'rgba(255, 255, 255, 0.88)',
   route: LIGHT_COLORS.actionBackground,
   routeCasing: '#FFFFFF',
   routeArrow: '#FFFFFF',
@@ -30,7 +30,7 @@ const DARK_MAP_COLORS: MapColors = {
   ...LIGHT_MAP_COLORS,
   background: DARK_COLORS.blankMapBackground,
   tileTint: 'rgba(0, 36, 44, 0.58)',
-  legendBackground: 'rgba(17, 24, 39, 0.72)',
+  legendBackground: 'rgba(17, 24, 39, 0.85)',
   route: '#2DD4BF',
   routeCasing: '#06201F',
   routeArrow: '#06201F',

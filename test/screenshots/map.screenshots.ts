@@ -79,8 +79,8 @@ defineScenario('map-walk', async (context) => {
 
   await simulator.advanceClock(6 * 3_600_000);
   await simulator.setGpsSignalEnabled(true);
-  const [notification] = await simulator.listNotifications();
-  await simulator.openNotification(notification.id);
+  await page.reload();
+  await getButton(/^Walk paused/, /^6時間経過/).dispatchEvent('click');
   await expect(getButton('Stop', '終了')).toBeVisible();
   await captureState('paused');
 

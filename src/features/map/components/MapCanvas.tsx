@@ -73,6 +73,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       <MapControls
         camera={cameraState.camera}
         attribution={localizeField(catalog.park, 'mapAttribution', language)}
+        hasTiles={scene.tiles !== null}
         viewportHeight={props.viewport.height}
         panelTop={props.panelTop}
         canFollow={livePosition.isAvailable}

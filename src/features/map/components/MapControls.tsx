@@ -21,6 +21,7 @@ import { MAP_STRINGS } from '../strings';
 interface MapControlsProps {
   camera: MapCamera;
   attribution: string | undefined;
+  hasTiles: boolean;
   viewportHeight: number;
   panelTop: SharedValue<number>;
   canFollow: boolean;
@@ -35,6 +36,7 @@ const MAX_LEGEND_TEXT_SCALE = 1.2;
 export function MapControls({
   camera,
   attribution,
+  hasTiles,
   viewportHeight,
   panelTop,
   canFollow,
@@ -51,8 +53,10 @@ export function MapControls({
     transform: [{ translateY: Math.max(viewportHeight, panelTop.get()) }],
   }));
   return (
-    <Animated.View style={[styles.baseline, offsetStyle]}>
-      <View style={styles.legends}>
+    <Animated.View
+      style={[styles.baseline, !hasTiles && styles.providerLogoClearance, offsetStyle]}
+    >
+      <View style={styles.row}>
         <View
           accessible
           role="img"
@@ -64,38 +68,42 @@ export function MapControls({
             {scaleBar.label}
           </AppText>
         </View>
-        {Boolean(attribution) && (
-          <View style={legendStyle}>
-            <AppText
-              variant="caption"
-              maxFontSizeMultiplier={MAX_LEGEND_TEXT_SCALE}
-              style={styles.attribution}
-            >
-              {attribution}
-            </AppText>
-          </View>
-        )}
-      </View>
-      <View style={styles.buttons}>
-        <Touchable aria-label={strings.fitRoute} onPress={() => onFitRoute()} style={styles.button}>
-          <Icon name="scan-outline" size={ICON_SIZES.header} />
-        </Touchable>
-        {canFollow && (
+        <View style={styles.buttons}>
           <Touchable
-            role="switch"
-            aria-label={strings.followPosition}
-            aria-checked={isFollowing}
-            onPress={() => onToggleFollow()}
-            style={[styles.button, isFollowing && { backgroundColor: mapColors.position }]}
+            aria-label={strings.fitRoute}
+            onPress={() => onFitRoute()}
+            style={styles.button}
           >
-            <Icon
-              name={isFollowing ? 'navigate' : 'navigate-outline'}
-              size={ICON_SIZES.header}
-              color={isFollowing ? 'onAction' : 'information'}
-            />
+            <Icon name="scan-outline" size={ICON_SIZES.header} />
           </Touchable>
-        )}
+          {canFollow && (
+            <Touchable
+              role="switch"
+              aria-label={strings.followPosition}
+              aria-checked={isFollowing}
+              onPress={() => onToggleFollow()}
+              style={[styles.button, isFollowing && { backgroundColor: mapColors.position }]}
+            >
+              <Icon
+                name={isFollowing ? 'navigate' : 'navigate-outline'}
+                size={ICON_SIZES.header}
+                color={isFollowing ? 'onAction' : 'information'}
+              />
+            </Touchable>
+          )}
+        </View>
       </View>
+      {Boolean(attribution) && (
+        <View style={legendStyle}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={MAX_LEGEND_TEXT_SCALE}
+            style={styles.attribution}
+          >
+            {attribution}
+          </AppText>
+        </View>
+      )}
     </Animated.View>
   );
 }
@@ -106,13 +114,21 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     bottom: '100%',
     left: 0,
     right: 0,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: SPACING.md,
-    padding: SPACING.md,
+    alignItems: 'flex-start',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.xs,
     pointerEvents: 'box-none',
   },
-  legends: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs, pointerEvents: 'none' },
+  row: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  // Without pack tiles, the phone's map draws its provider's logo in the bottom left corner.
+  providerLogoClearance: { paddingBottom: SPACING.section },
   legend: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -121,6 +137,7 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     paddingVertical: 1,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.tag,
+    pointerEvents: 'none',
   },
   attribution: { flexShrink: 1 },
   scaleBar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.primaryText },

@@ -48,6 +48,9 @@ interface MapPanelProps {
   onHeaderHeightChange(height: number): void;
 }
 
+const RESTING_INDEX = 1;
+const EXPANDED_INDEX = 2;
+
 export function MapPanel({
   ref,
   containerWidth,
@@ -60,26 +63,23 @@ export function MapPanel({
 }: MapPanelProps): ReactElement {
   const styles = useThemedStyles(themedStyles);
   const strings = useLocalizedStrings(MAP_STRINGS);
-  const sheetRef = useRef<BottomSheet>(null);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const partHeightsRef = useRef({ headline: 0, summary: 0 });
-  const [snapName, setSnapName] = useState<keyof PanelHeights>('resting');
-  const isExpanded = snapName === 'expanded';
+  const [snapIndex, setSnapIndex] = useState(RESTING_INDEX);
+  const isExpanded = snapIndex === EXPANDED_INDEX;
+  // The sheet keeps its index when the heights change, so there are always three distinct ones.
   const snapPoints = useMemo(
-    () => [...new Set([heights.collapsed, heights.resting, heights.expanded])],
+    () => [Math.min(heights.collapsed, heights.resting - 1), heights.resting, heights.expanded],
     [heights],
   );
 
-  function revealMap(): void {
-    if (isExpanded) setSnapName('resting');
-  }
-  useImperativeHandle(ref, () => ({ revealMap }));
+  useImperativeHandle(ref, () => ({
+    revealMap: () => setSnapIndex((index) => Math.min(index, RESTING_INDEX)),
+  }));
 
   function handleSnap(index: number): void {
-    const names = ['resting', 'collapsed', 'expanded'] as const;
-    const name = names.find((candidate) => heights[candidate] === snapPoints[index]) ?? snapName;
-    setSnapName(name);
-    if (name !== 'expanded') scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    if (index >= 0) setSnapIndex(index);
+    if (index < EXPANDED_INDEX) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   function handlePartLayout(part: 'headline' | 'summary', event: LayoutChangeEvent): void {
@@ -92,8 +92,7 @@ export function MapPanel({
 
   return (
     <BottomSheet
-      ref={sheetRef}
-      index={snapPoints.indexOf(heights[snapName])}
+      index={snapIndex}
       snapPoints={snapPoints}
       animatedPosition={animatedTop}
       animateOnMount={false}
@@ -113,7 +112,7 @@ export function MapPanel({
         <Touchable
           aria-label={strings.routeDetails}
           aria-expanded={isExpanded}
-          onPress={() => setSnapName(isExpanded ? 'resting' : 'expanded')}
+          onPress={() => setSnapIndex(isExpanded ? RESTING_INDEX : EXPANDED_INDEX)}
           style={StyleSheet.absoluteFill}
         >
           <View style={styles.handle} />

@@ -42,12 +42,13 @@ function HeadlineContent({ course, progress }: PanelHeadlineProps): ReactElement
   const { walkStatuses } = PROGRESS_STRINGS[language];
 
   if (!progress) {
+    const isNameTranslated = localizeField(course.area, 'name', language) !== course.area.name;
     const shape = classifyRoute(course.route);
     return (
       <>
         <Badge tone="action" icon={SHAPE_ICONS[shape]} label={strings.routeShapes[shape]} />
         <AppText variant="detail" color="secondaryText" style={styles.text}>
-          {course.area.name}
+          {isNameTranslated ? course.area.name : strings.formatPointCount(course.points.length)}
         </AppText>
       </>
     );

@@ -45,7 +45,7 @@ export function PointSheet({
         <View style={styles.group}>
           <PackPhoto photoId={photo.id} style={styles.photo} />
           <AppText variant="caption" color="secondaryText">
-            {photo.credit}
+            {localizeField(photo, 'credit', language)}
           </AppText>
         </View>
       )}

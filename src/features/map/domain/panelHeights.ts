@@ -8,7 +8,7 @@ export interface PanelHeights {
 
 /** Enough for the elevation profile, or for the start of the description. */
 const PREVIEW_HEIGHT = 148;
-const MAX_RESTING_FRACTION = 0.42;
+const MAX_RESTING_FRACTION = 0.44;
 const MAX_COLLAPSED_FRACTION = 0.55;
 const EXPANDED_FRACTION = 0.88;
 
