@@ -113,7 +113,7 @@ test('the map names each cause of unavailable guidance, and recovers', async ({
     [setPermission('bluetooth'), /needs Bluetooth access/],
     [setPermission('location'), /needs location access/],
     [simulator.setBluetoothEnabled, /^Turn on Bluetooth/],
-    [simulator.setLocationServicesEnabled, /^Turn on location services in/],
+    [simulator.setLocationServicesEnabled, /^Turn on location services on/],
     [simulator.setPreciseLocationEnabled, /needs precise location/],
   ]) {
     await setCondition(false);
@@ -129,6 +129,34 @@ test('the map names each cause of unavailable guidance, and recovers', async ({
   await simulator.setPermission('bluetooth', 'denied');
   await getButton(page, 'Allow').click();
   await expect(page.getByRole('dialog', { name: 'System settings' })).toBeVisible();
+});
+
+test('the setting takes effect in mid-walk, and the map can turn it on again', async ({
+  page,
+  simulator,
+}) => {
+  await startWalk(page);
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await getButton(page, 'Settings').click();
+  await page.getByRole('switch', { name: 'Beacon notifications' }).click();
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Maps' }).click();
+  await expect(getText(page, 'Guidance is turned off')).toBeVisible();
+  await simulator.emitBeacon(BIRD_HIT);
+  await getButton(page, 'Turn on').click();
+  await expect(getText(page, 'Guidance is on')).toBeVisible();
+  expect(await listTitlesBeforeMarker(simulator)).toEqual([]);
+});
+
+test('the map panel lists the guidance of this walk, and reopens it', async ({
+  page,
+  simulator,
+}) => {
+  await startWalk(page);
+  await simulator.emitBeacon(POINT_HIT);
+  await getButton(page, 'Route details').click();
+  await getButton(page, /^Boardwalk ahead, Received/).click();
+  await expect(getButton(page, 'Show on map')).toBeVisible();
 });
 
 test('guidance pauses after 6 hours, until the walk is continued', async ({ page, simulator }) => {

@@ -41,6 +41,12 @@ defineScenario('guidance-status', async (context) => {
   await openMap();
   await waitForText('Guidance starts', '散策を始めると');
   await captureState('ready');
+  await simulator.executeSql('PRAGMA query_only = ON');
+  await getButton('Start walk', '散策を開始').click();
+  await waitForText('Could not start', '開始できませんでした');
+  await captureState('start-failed');
+  await getButton('Cancel', 'キャンセル').click();
+  await simulator.executeSql('PRAGMA query_only = OFF');
   await startWalk();
   await captureState('on');
 
@@ -57,9 +63,16 @@ defineScenario('guidance-status', async (context) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await captureState('banner');
   for (const beacon of areaBeacons) await emitBeacon(beacon);
-  await waitForText('Dismiss all', 'すべて閉じる');
+  await waitForText(`${areaBeacons.length - 1} more`, `ほかに${areaBeacons.length - 1}件`);
   await captureState('banner-queue');
   await getButton('Dismiss all', 'すべて閉じる').click();
+
+  await getButton('Route details', 'コースの詳細').click();
+  await getButton(/Received/, /に受信/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await captureState('history');
+  await getButton('Route details', 'コースの詳細').click();
 
   await simulator.advanceClock(6 * 3_600_000);
   await getButton('Dismiss', '案内を閉じる').click();
@@ -104,6 +117,12 @@ defineScenario('notification-detail', async (context) => {
   await simulator.openNotification(id);
   await waitForText('no longer on the map', '地図からなくなりました');
   await captureState('removed-target');
+
+  await simulator.executeSql('DELETE FROM installed_pack');
+  await page.reload();
+  await simulator.openNotification(id);
+  await waitForText('not on this phone', '端末にありません');
+  await captureState('missing-pack');
 
   await simulator.executeSql('DELETE FROM guidance_deliveries');
   await page.reload();

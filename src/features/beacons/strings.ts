@@ -42,11 +42,11 @@ export const STATUS_STRINGS = defineStrings({
     unavailable: 'Guidance notifications unavailable',
     causes: {
       bluetoothUnsupported: 'This phone cannot detect Bluetooth beacons.',
-      locationServicesOff: 'Turn on location services in your phone’s settings.',
+      locationServicesOff: 'Turn on location services on this phone.',
       locationPermission: 'Finding beacons needs location access.',
       approximateLocation: 'Finding beacons needs precise location.',
       bluetoothPermission: 'Finding beacons needs Bluetooth access.',
-      bluetoothOff: 'Turn on Bluetooth in your phone’s settings.',
+      bluetoothOff: 'Turn on Bluetooth on this phone.',
       scanFailure: 'The scan failed. Retrying; if this lasts, turn Bluetooth off and on.',
     },
     allow: 'Allow',

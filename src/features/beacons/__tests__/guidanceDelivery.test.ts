@@ -139,6 +139,28 @@ test('without permission, banners queue and survive process death until they are
   expect(walk.listTitles()).toEqual([]);
 });
 
+test('a walk alert goes ahead of queued guidance', async () => {
+  const walk = await startGuidedWalk();
+  await walk.setPermission('notifications', 'denied');
+  await walk.emitBeacon(POINT_BEACON);
+  walk.device.clock.timeMs += 6 * MS_PER_HOUR;
+  await walk.emitBeacon(BIRD_BEACON);
+  expect(walk.listBannerTitles()).toEqual(['Walk paused after 6 hours', 'Boardwalk ahead']);
+  await walk.services.walks.startWalk('pond-loop');
+  expect(walk.listBannerTitles()).toEqual(['Boardwalk ahead']);
+});
+
+test('a message that is recovered an hour late is a banner, even with permission', async () => {
+  const walk = await startGuidedWalk();
+  await walk.setPermission('notifications', 'denied');
+  await walk.emitBeacon(POINT_BEACON);
+  await walk.setPermission('notifications', 'granted');
+  walk.device.clock.timeMs += MS_PER_HOUR;
+  await walk.restartProcess();
+  expect(walk.listBannerTitles()).toEqual(['Boardwalk ahead']);
+  expect(walk.listTitles()).toEqual([]);
+});
+
 test('a notification that the OS rejects becomes a banner', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   const { device, emitBeacon, listBannerTitles } = await startGuidedWalk();

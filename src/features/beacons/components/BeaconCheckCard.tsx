@@ -41,11 +41,12 @@ export function BeaconCheckCard({ row }: { row: BeaconCheckRow }): ReactElement 
           {strings.formatIdentity(identity.major, identity.minor)}
         </AppText>
       </View>
-      <AppText variant={beacon ? 'detail' : 'caption'} color="secondaryText">
-        {area && message
-          ? `${localizeField(area, 'name', language)} · ${localizeField(message, 'title', language)}`
-          : identity.uuid}
-      </AppText>
+      <View>
+        {message && <AppText variant="detail">{localizeField(message, 'title', language)}</AppText>}
+        <AppText variant="caption" color="secondaryText">
+          {area ? localizeField(area, 'name', language) : identity.uuid}
+        </AppText>
+      </View>
       {reading && (
         <>
           <View style={styles.row}>

@@ -18,8 +18,10 @@ import { TargetPhoto } from './TargetPhoto';
 import type { GuidanceDelivery, GuidanceTarget } from '../domain/guidanceDelivery';
 import { GUIDANCE_STRINGS } from '../strings';
 
-/** Leaves room for the message and its button on a short screen. */
-const PHOTO_HEIGHT_FRACTION = 0.3;
+/** The photo takes the height that the header, a typical message and its button leave. */
+const RESERVED_HEIGHT = 520;
+const MIN_PHOTO_HEIGHT = 130;
+const MAX_PHOTO_HEIGHT = 340;
 
 interface GuidanceCardProps {
   delivery: GuidanceDelivery;
@@ -34,7 +36,8 @@ export function GuidanceCard({
   const strings = useLocalizedStrings(GUIDANCE_STRINGS);
   const language = useLanguage();
   const { clock } = useAppServices();
-  const height = useWindowDimensions().height * PHOTO_HEIGHT_FRACTION;
+  const spareHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const height = Math.min(MAX_PHOTO_HEIGHT, Math.max(MIN_PHOTO_HEIGHT, spareHeight));
   const isToday = dayjs(matchedAtMs).isSame(clock.getTimeMs(), 'day');
   const datePrefix = isToday ? '' : `${formatDate(matchedAtMs, language)} `;
   return (

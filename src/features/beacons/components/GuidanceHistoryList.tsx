@@ -56,7 +56,7 @@ const HistoryRow = memo(function HistoryRow({ id, message, matchedAtMs }: Guidan
           </AppText>
         </View>
       </View>
-      <Icon name="chevron-forward" color="secondaryText" />
+      <Icon name="chevron-forward" size={ICON_SIZES.inline} color="secondaryText" />
     </Touchable>
   );
 });
@@ -67,7 +67,7 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    padding: SPACING.sm,
+    padding: SPACING.md,
     borderRadius: RADII.row,
     backgroundColor: colors.insetBackground,
   },

@@ -6,7 +6,7 @@ import type { AppDatabase } from '@/database';
 import type { AppNotification, NotificationService } from '@/features/notifications';
 import { localizeField } from '@/i18n';
 import type { PreferencesService } from '@/preferences';
-import { reportError, runDetached } from '@/utils';
+import { MS_PER_MINUTE, reportError, runDetached } from '@/utils';
 
 import {
   clampLastNotifiedTimes,
@@ -18,6 +18,9 @@ import {
 import { evaluateCooldown } from '../domain/beaconRules';
 import type { GuidanceDelivery } from '../domain/guidanceDelivery';
 import type { MonitoredBeacon } from '../domain/monitoring';
+
+/** After this time the walker has moved on, and an alert with directions would mislead. */
+const MAX_ALERT_DELAY_MS = 5 * MS_PER_MINUTE;
 
 export interface GuidanceState {
   /** Oldest first. */
@@ -47,13 +50,14 @@ export function createGuidanceDispatcher({
   const store = createStore<GuidanceState>(() => ({ deliveries: [] }));
   let lastNotifiedTimes = new Map<string, number>();
 
-  function buildNotification({ id, message }: GuidanceDelivery): AppNotification {
+  function buildNotification({ id, message, matchedAtMs }: GuidanceDelivery): AppNotification {
     const { language } = preferences.store.getState();
     return {
       id,
       title: localizeField(message, 'title', language),
       body: localizeField(message, 'body', language),
       target: { screen: 'NotificationDetail', deliveryId: id },
+      isBannerOnly: clock.getTimeMs() - matchedAtMs > MAX_ALERT_DELAY_MS,
       onDelivered: () => runDetached('markDelivered', markDelivered(appDatabase, id)),
     };
   }

@@ -17,7 +17,7 @@ import {
 
 import { NOTIFICATION_STRINGS } from '../strings';
 
-/** The oldest queued message, above every screen. */
+/** The first queued message, above every screen. */
 export function InAppBanner(): ReactElement | null {
   const styles = useThemedStyles(themedStyles);
   const strings = useLocalizedStrings(NOTIFICATION_STRINGS);
@@ -57,7 +57,7 @@ export function InAppBanner(): ReactElement | null {
               <AppText variant="rowTitle" color="onAction" numberOfLines={2}>
                 {banner.title}
               </AppText>
-              <AppText variant="detail" color="onAction" numberOfLines={3}>
+              <AppText variant="detail" color="onAction" numberOfLines={2}>
                 {banner.body}
               </AppText>
             </View>

@@ -16,12 +16,14 @@ export interface AppNotification {
   title: string;
   body: string;
   target: NotificationTarget;
+  /** Waits inside the app without an alert, whatever the permission. */
+  isBannerOnly?: boolean;
   /** Called once process death cannot lose it: the OS has accepted it, or its banner was closed. */
   onDelivered?(): void;
 }
 
 interface NotificationState {
-  /** Oldest first. A banner stays until the user opens or dismisses it. */
+  /** Walk alerts, then guidance from the oldest. Each stays until it is opened or dismissed. */
   banners: readonly AppNotification[];
   /** Set by a tap, and cleared when the navigator has opened it. */
   pendingTarget: NotificationTarget | null;
@@ -57,8 +59,8 @@ export function createNotificationService({
   }
 
   async function deliverNotification(notification: AppNotification): Promise<void> {
-    const { id, title, body, target } = notification;
-    if (permissions.store.getState().notifications.state === 'granted') {
+    const { id, title, body, target, isBannerOnly } = notification;
+    if (!isBannerOnly && permissions.store.getState().notifications.state === 'granted') {
       try {
         await notificationScheduler.presentNotification({ id, title, body, data: target });
         return notification.onDelivered?.();
@@ -66,7 +68,10 @@ export function createNotificationService({
         reportError('presentNotification', error);
       }
     }
-    store.setState(({ banners }) => ({ banners: [...banners, notification] }));
+    store.setState(({ banners }) => ({
+      banners:
+        target.screen === 'AreaMap' ? [notification, ...banners] : [...banners, notification],
+    }));
   }
 
   async function wasPresented({ id, target }: AppNotification): Promise<boolean> {
