@@ -9,6 +9,7 @@ import { Illustration, type IllustrationName } from '../artwork';
 
 interface EmptyStateProps {
   illustration: IllustrationName;
+  illustrationSize?: number;
   title: string;
   message?: string;
   /** The controls for what to do next. */
@@ -18,13 +19,14 @@ interface EmptyStateProps {
 /** Fills a page that has nothing to list, or that failed. */
 export function EmptyState({
   illustration,
+  illustrationSize = 150,
   title,
   message,
   children,
 }: EmptyStateProps): ReactElement {
   return (
     <ScrollPage contentContainerStyle={styles.page}>
-      <Illustration name={illustration} size={150} />
+      <Illustration name={illustration} size={illustrationSize} />
       <AppText role="heading" variant="section" isCentered>
         {title}
       </AppText>
