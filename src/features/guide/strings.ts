@@ -4,7 +4,7 @@ export const GUIDE_STRINGS = defineStrings({
   en: {
     downloadPrompt: 'Download content to use the guides',
     searchLabels: { bird: 'Search birds', plant: 'Search plants' },
-    searchPlaceholder: 'Search by name or family',
+    searchPlaceholder: 'Search name or family',
     clearSearchField: 'Clear text',
     formatSpeciesCount: (count: number) => `${formatInteger(count)} species`,
     formatSeenCount: (count: number) => `${formatInteger(count)} seen`,

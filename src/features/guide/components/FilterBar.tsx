@@ -66,7 +66,7 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
   bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   counts: {
     flex: 1,
-    minWidth: '40%',
+    minWidth: '48%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

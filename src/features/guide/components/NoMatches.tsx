@@ -17,6 +17,9 @@ const OTHER_GUIDES = {
   plant: { kind: 'bird', routeName: 'Birds', icon: 'bird-outline' },
 } as const;
 
+/** Small enough to leave the first button above the keyboard. */
+const ILLUSTRATION_SIZE = 88;
+
 interface NoMatchesProps {
   catalog: PackCatalog;
   kind: SpeciesKind;
@@ -36,6 +39,7 @@ export function NoMatches(props: NoMatchesProps): ReactElement {
   return (
     <EmptyState
       illustration="noMatches"
+      illustrationSize={ILLUSTRATION_SIZE}
       title={strings.noMatches[kind]}
       message={strings.formatHiddenCount(hiddenCount)}
     >
@@ -61,6 +65,7 @@ function NoQueryMatches({
   return (
     <EmptyState
       illustration="noMatches"
+      illustrationSize={ILLUSTRATION_SIZE}
       title={strings.noMatches[kind]}
       message={
         hasOtherMatches

@@ -9,6 +9,9 @@ import { useSeenSpeciesIds } from '@/features/sightings/ui';
 
 import { SpeciesRow } from './SpeciesRow';
 
+/** About three rows are rendered ahead. A keystroke can replace every rendered row. */
+const DRAW_DISTANCE = 150;
+
 interface SpeciesListProps {
   /** A new array scrolls the list to its start. */
   species: readonly Species[];
@@ -50,6 +53,7 @@ export function SpeciesList({ species, header, emptyState }: SpeciesListProps): 
       ref={listRef}
       testID="species-list"
       data={species}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderItem}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={header}

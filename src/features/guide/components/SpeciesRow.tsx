@@ -9,6 +9,9 @@ import { defineThemedStyles, ICON_SIZES, RADII, SHADOWS, SPACING, useThemedStyle
 
 import { GUIDE_STRINGS } from '../strings';
 
+const SEEN_ICON = <Icon name="checkmark-circle" size={ICON_SIZES.header} color="success" />;
+const CHEVRON_ICON = <Icon name="chevron-forward" color="secondaryText" />;
+
 interface SpeciesRowProps {
   species: Species;
   isSeen: boolean;
@@ -31,13 +34,7 @@ export const SpeciesRow = memo(function SpeciesRow({
       onPress={() => onPress(species.id)}
       style={styles.row}
     >
-      <SpeciesSummary species={species}>
-        {isSeen ? (
-          <Icon name="checkmark-circle" size={ICON_SIZES.header} color="success" />
-        ) : (
-          <Icon name="chevron-forward" color="secondaryText" />
-        )}
-      </SpeciesSummary>
+      <SpeciesSummary species={species}>{isSeen ? SEEN_ICON : CHEVRON_ICON}</SpeciesSummary>
     </Touchable>
   );
 });
