@@ -81,6 +81,7 @@ export function OverlayContent({
       <ScrollView
         ref={scrollViewRef}
         onLayout={() => isAnchoredToEnd && scrollViewRef.current?.scrollToEnd()}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
         contentContainerStyle={styles.content}
