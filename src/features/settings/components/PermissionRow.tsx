@@ -42,7 +42,7 @@ export function PermissionRow({ name }: { name: PermissionName }): ReactElement 
   const actionProps = { accessibilityLabel: `${actionLabel}: ${label}`, onPress: change.runAction };
   return (
     <View role="group" aria-label={label} style={styles.surface}>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.wrappingRow]}>
         <RowContent
           {...ICON_PROPS[name]}
           label={label}

@@ -8,6 +8,8 @@ import { defineThemedStyles, RADII, SHADOWS, SPACING, useThemedStyles } from '@/
 const ICON_FRAME_SIZE = 36;
 /** In a narrower window, or with larger text, the text needs the icon's room. */
 const MIN_WIDTH_WITH_ICON = 340;
+/** Fits the longest word of a label. With less room, a wrapping row moves its control below. */
+const MIN_TEXT_WIDTH = 115;
 
 export interface RowContentProps {
   label: string;
@@ -35,7 +37,7 @@ export function RowContent({
           <Icon name={icon} color={`${iconTone}Text`} />
         </View>
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="rowTitle">{label}</AppText>
         <AppText variant="caption" color="secondaryText">
           {help}
@@ -74,6 +76,7 @@ export const ROW_STYLES = defineThemedStyles(({ colors }) => ({
     boxShadow: SHADOWS.row,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  wrappingRow: { flexWrap: 'wrap' },
   iconFrame: {
     width: ICON_FRAME_SIZE,
     height: ICON_FRAME_SIZE,
@@ -83,5 +86,5 @@ export const ROW_STYLES = defineThemedStyles(({ colors }) => ({
   },
   actionTint: { backgroundColor: colors.actionTint },
   accentTint: { backgroundColor: colors.accentTint },
-  text: { flex: 1, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 }));

@@ -1,14 +1,22 @@
 import type { ReactElement } from 'react';
-import { Pressable, Switch, View } from 'react-native';
+import { Platform, Pressable, Switch, View } from 'react-native';
 
 import { FieldError, useAsyncAction } from '@/components/ui';
 import { useAppServices } from '@/context';
 import { COMMON_STRINGS, useLanguage } from '@/i18n';
 import { usePreference } from '@/preferences';
-import { useDesignTokens, useThemedStyles } from '@/theme';
+import { MIN_TOUCH_TARGET, useDesignTokens, useThemedStyles } from '@/theme';
 
 import { ROW_STYLES, RowContent, type RowContentProps } from './SettingsRow';
 import { SETTINGS_STRINGS } from '../strings';
+
+/** A browser has no native switch. react-native-web draws one whose thumb is `height` wide. */
+const WEB_SWITCH_STYLE = {
+  height: 26,
+  minHeight: MIN_TOUCH_TARGET,
+  justifyContent: 'center',
+  paddingHorizontal: 2,
+} as const;
 
 interface ToggleRowProps extends Pick<RowContentProps, 'icon' | 'iconTone'> {
   preferenceKey: keyof typeof SETTINGS_STRINGS.en.toggles;
@@ -25,8 +33,9 @@ export function ToggleRow({ preferenceKey, ...iconProps }: ToggleRowProps): Reac
   const toggle = useAsyncAction('updatePreferences', () =>
     preferences.updatePreferences({ [preferenceKey]: !isEnabled }),
   );
-  // react-native-web has a separate prop for the thumb of a switch that is on.
-  const thumbProps = { thumbColor: colors.onAction, activeThumbColor: colors.onAction };
+  const webProps = Platform.select({
+    web: { activeThumbColor: colors.onAction, style: WEB_SWITCH_STYLE },
+  });
   return (
     <Pressable
       accessible={false}
@@ -34,13 +43,14 @@ export function ToggleRow({ preferenceKey, ...iconProps }: ToggleRowProps): Reac
       onPress={() => toggle.runAction()}
       style={styles.surface}
     >
-      <View style={styles.row}>
+      <View style={[styles.row, styles.wrappingRow]}>
         <RowContent {...iconProps} label={label} help={help} />
         <Switch
-          {...thumbProps}
+          {...webProps}
           accessibilityLabel={label}
           value={isEnabled}
           onValueChange={() => toggle.runAction()}
+          thumbColor={colors.onAction}
           trackColor={{ false: colors.controlBorder, true: colors.actionText }}
           ios_backgroundColor={colors.controlBorder}
         />
