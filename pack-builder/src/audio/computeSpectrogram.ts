@@ -18,6 +18,8 @@ const AXIS_PROBE_COLUMN_COUNT = 1024;
 
 /** The window lasts this many periods of the top frequency: long for hoots, short for trills. */
 const WINDOW_PERIOD_COUNT = 96;
+/** The longest step between frames, as a share of the window. */
+const MAX_HOP_SHARE = 0.66;
 /** The background of a frequency is its power at this quantile of time, times `NOISE_MARGIN`. */
 const NOISE_QUANTILE = 0.25;
 const NOISE_MARGIN = 16;
@@ -43,9 +45,13 @@ function computePowerRows(
   const rowCount = Math.round((maxFrequencyHz / sampleRateHz) * fft.size);
   const rows = Array.from({ length: rowCount }, () => new Float32Array(columnCount));
   const binCount = Math.min(rowCount, fft.size / 2);
+  // The frames overlap however long a column lasts, so a brief note cannot fall between two.
+  const framesPerColumn = Math.ceil(samples.length / columnCount / (MAX_HOP_SHARE * windowSize));
+  const frameCount = framesPerColumn * columnCount;
 
-  for (let columnIndex = 0; columnIndex < columnCount; columnIndex += 1) {
-    const centerIndex = ((columnIndex + 0.5) / columnCount) * samples.length;
+  for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1) {
+    const columnIndex = Math.floor(frameIndex / framesPerColumn);
+    const centerIndex = ((frameIndex + 0.5) / frameCount) * samples.length;
     const startIndex = Math.max(
       0,
       Math.min(Math.round(centerIndex - windowSize / 2), samples.length - windowSize),
@@ -55,7 +61,8 @@ function computePowerRows(
     }
     fft.realTransform(spectrum, frame);
     for (let binIndex = 0; binIndex < binCount; binIndex += 1) {
-      rows[binIndex][columnIndex] = spectrum[2 * binIndex] ** 2 + spectrum[2 * binIndex + 1] ** 2;
+      const power = spectrum[2 * binIndex] ** 2 + spectrum[2 * binIndex + 1] ** 2;
+      rows[binIndex][columnIndex] += power / framesPerColumn;
     }
   }
   return rows.map((row, binIndex) => suppressNoise(row, (binIndex * sampleRateHz) / fft.size));

@@ -1,9 +1,12 @@
+import { readFile } from 'node:fs/promises';
+
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { createOggEncoder } from 'wasm-media-encoders';
 
 import { generateWav } from '../../../../dev/pack-server';
 import { encodeWav } from '../../../../dev/sample-content/generator/calls/encodeWav';
+import { computeSpectrogram } from '../computeSpectrogram';
 import { convertRecording } from '../convertRecording';
 import { decodeRecording } from '../decodeRecording';
 import { encodeMp3 } from '../encodeMp3';
@@ -36,6 +39,11 @@ async function encodeAsStereoOgg({ samples, sampleRateHz }) {
   return new Uint8Array(Buffer.concat([frames, encoder.finalize()]));
 }
 
+/** Each fixture is the default note of `synthesizeNote` at 22,050 Hz, encoded with FFmpeg. */
+async function readFixture(fileName) {
+  return new Uint8Array(await readFile(new URL(`fixtures/${fileName}`, import.meta.url)));
+}
+
 /** Converts a note of 2 s, and measures the MP3 at the middle of the note. */
 async function measureConversion(noteOptions, encodeSource = encodeAsWav) {
   const { fields, files } = await convertRecording(await encodeSource(synthesizeNote(noteOptions)));
@@ -54,6 +62,8 @@ test.each([
   ['WAV', encodeAsWav],
   ['MP3', encodeMp3],
   ['stereo Ogg', encodeAsStereoOgg],
+  ['M4A', () => readFixture('note.m4a')],
+  ['FLAC', () => readFixture('note.flac')],
 ])('%s becomes an MP3 and a spectrogram, with the measured duration', async (_name, encode) => {
   const { fields, files, levelDb } = await measureConversion({}, encode);
   expect([...files.keys()]).toEqual([fields.localPath, fields.spectrogram.localPath]);
@@ -84,6 +94,13 @@ test.each([32000, 44100, 48000, 96000, 192000])(
 );
 
 describe('the spectrogram', () => {
+  test('keeps a note that is much shorter than a column', () => {
+    const samples = new Float32Array(8 * 44100);
+    samples.set(synthesizeNote({ durationSec: 0.04 }).samples, 3 * 44100);
+    const { powerRows } = computeSpectrogram({ samples, sampleRateHz: 44100 }, 8);
+    expect(Math.max(...powerRows.map((row) => row[3]))).toBeGreaterThan(1e-5);
+  });
+
   test.each([
     { frequencyHz: 350, durationSec: 1.4, expectedAxisHz: 2000 },
     { frequencyHz: 2500, durationSec: 85, sampleRateHz: 8000, expectedAxisHz: 4000 },
