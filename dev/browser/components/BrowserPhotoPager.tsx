@@ -42,11 +42,13 @@ export function BrowserPhotoPager({
   style,
 }: PhotoPagerProps): ReactElement {
   const scrollerRef = useRef<HTMLDivElement>(null);
+  const isUserScrollRef = useRef(false);
   const dragRef = useRef<{ startX: number; isMoving: boolean } | null>(null);
 
   useLayoutEffect(() => {
     const scroller = scrollerRef.current;
     if (!scroller) return;
+    isUserScrollRef.current = false;
     scroller.scrollTo({ left: pageIndex * scroller.clientWidth });
     // Only the initial page appears without animation.
     scroller.style.scrollBehavior = 'smooth';
@@ -59,7 +61,12 @@ export function BrowserPhotoPager({
     // The last move of a drag ends its scroll between two pages, after the button is released.
     if (Math.abs(pageOffset - visibleIndex) > 0.01) return;
     currentTarget.style.scrollSnapType = SNAP_TYPE;
-    if (visibleIndex !== pageIndex) onPageIndexChange(visibleIndex);
+    // The end of an earlier animation can be reported after `pageIndex` has changed again.
+    if (isUserScrollRef.current && visibleIndex !== pageIndex) onPageIndexChange(visibleIndex);
+  }
+
+  function markUserScroll(): void {
+    isUserScrollRef.current = true;
   }
 
   function startDrag({ pointerType, button, clientX }: PointerEvent): void {
@@ -104,6 +111,9 @@ export function BrowserPhotoPager({
         data-testid="photo-pager"
         tabIndex={0}
         style={SCROLLER_STYLE}
+        onTouchMove={markUserScroll}
+        onWheel={markUserScroll}
+        onKeyDown={markUserScroll}
         onPointerDown={startDrag}
         onPointerMove={followDrag}
         onPointerUp={finishDrag}
@@ -112,7 +122,8 @@ export function BrowserPhotoPager({
         onScrollEnd={reportPageIndex}
       >
         {children.map((page, index) => (
-          <div key={page.key ?? index} style={PAGE_STYLE}>
+          // Focus on another page would scroll that page into view.
+          <div key={page.key ?? index} inert={index !== pageIndex} style={PAGE_STYLE}>
             {page}
           </div>
         ))}

@@ -8,7 +8,7 @@ export const CALL_STRINGS = defineStrings({
     position: 'Playback position',
     playbackFailed:
       'This recording could not be played. Try again, or download the content again in Settings.',
-    silentModeDetected: 'Silent mode is on',
+    silentModeDetected: 'Silent mode',
     silentModeHint: 'Silent mode mutes calls. Turn it off, or turn on autoplay in Settings.',
     fieldManners: 'Played calls disturb wild birds. Keep the volume low or use earphones.',
     formatPlayLabel: (label: string) => `Play ${label}`,
@@ -22,7 +22,7 @@ export const CALL_STRINGS = defineStrings({
     position: '再生位置',
     playbackFailed:
       'この録音を再生できませんでした。もう一度試すか、設定からコンテンツをダウンロードし直してください。',
-    silentModeDetected: 'マナーモード中です',
+    silentModeDetected: 'マナーモード中',
     silentModeHint:
       'マナーモード中は音が出ません。解除するか、設定で自動再生をオンにしてください。',
     fieldManners: '再生音は野鳥を驚かせます。音量を下げるか、イヤホンをお使いください。',

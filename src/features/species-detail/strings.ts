@@ -28,7 +28,6 @@ export const SPECIES_DETAIL_STRINGS = defineStrings({
     areas: 'Where to find it',
     listSeparator: ', ',
     formatMonthRange: (firstMonth: string, lastMonth: string) => `${firstMonth} to ${lastMonth}`,
-    formatTakenMonth: (month: string) => `Taken in ${month}`,
     formatEnlargeLabel: (photoNumber: number, photoCount: number) =>
       `Enlarge photo ${photoNumber} of ${photoCount}`,
     formatAreaLabel: (areaName: string) => `Open the map of ${areaName}`,
@@ -60,7 +59,6 @@ export const SPECIES_DETAIL_STRINGS = defineStrings({
     areas: '見られるエリア',
     listSeparator: '、',
     formatMonthRange: (firstMonth, lastMonth) => `${firstMonth}〜${lastMonth}`,
-    formatTakenMonth: (month) => `${month}撮影`,
     formatEnlargeLabel: (photoNumber, photoCount) =>
       `写真を拡大（${photoCount}枚中${photoNumber}枚目）`,
     formatAreaLabel: (areaName) => `${areaName}の地図を開く`,

@@ -10,6 +10,7 @@ import { getVisibleWindow, listFrequencyTicksKhz } from '../domain/timeline';
 
 const PANEL_HEIGHT = 112;
 const PLAYHEAD_WIDTH = 2;
+const UNIT_LABEL = 'kHz';
 const TICK_LABEL_HEIGHT = TEXT_STYLES.caption.lineHeight;
 
 interface SpectrogramProps {
@@ -81,12 +82,12 @@ export function FrequencyAxis({ maxFrequencyHz }: { maxFrequencyHz: number }): R
   const styles = useThemedStyles(themedStyles);
   return (
     <View aria-hidden style={styles.axis}>
-      {[...listFrequencyTicksKhz(maxFrequencyHz), 'kHz'].map((label) => (
+      {[...listFrequencyTicksKhz(maxFrequencyHz), UNIT_LABEL].map((label) => (
         <View key={label} style={styles.tick}>
           <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
             {label}
           </AppText>
-          <View style={styles.tickMark} />
+          <View style={label === UNIT_LABEL ? styles.thumbClearance : styles.tickMark} />
         </View>
       ))}
     </View>
@@ -101,6 +102,8 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     borderTopRightRadius: RADII.tag,
     borderBottomRightRadius: RADII.tag,
     backgroundColor: colors.headerBackground,
+    // Unlike a border, it does not offset the playhead.
+    boxShadow: `0 0 0 1px ${colors.divider}`,
   },
   playhead: {
     position: 'absolute',
@@ -112,9 +115,11 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
   axis: {
     height: PANEL_HEIGHT + TICK_LABEL_HEIGHT - 1,
     marginTop: (1 - TICK_LABEL_HEIGHT) / 2,
+    marginLeft: -SPACING.xs,
     alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
   tick: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs / 2 },
+  thumbClearance: { width: SPACING.sm },
   tickMark: { width: SPACING.xs, height: 1, backgroundColor: colors.secondaryText },
 }));

@@ -1,6 +1,6 @@
 import type { Call } from '@yamabiko/schema';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText, Chip, Icon, Touchable } from '@/components/ui';
@@ -14,10 +14,13 @@ import { CALL_STRINGS } from '../strings';
 
 const HALF_SPEED_RATE = 0.5;
 const PLAY_BUTTON_SIZE = 52;
+/** With large text, the speed control wraps instead of narrowing the heading below this. */
+const MIN_TEXT_WIDTH = 90;
 
 export function TransportControls({ call }: { call: Call }): ReactElement {
   const styles = useThemedStyles(themedStyles);
   const strings = useLocalizedStrings(CALL_STRINGS);
+  const { fontScale } = useWindowDimensions();
   const { store, setPlaybackRate } = useAppServices().callPlayer;
   const { isPlaying, actionLabel, togglePlayback } = usePlayToggle(call);
   const isHalfSpeed = useStore(store, (state) => state.playbackRate === HALF_SPEED_RATE);
@@ -32,7 +35,7 @@ export function TransportControls({ call }: { call: Call }): ReactElement {
           <Icon name={isPlaying ? 'pause' : 'play'} size={ICON_SIZES.large} color="onAction" />
         </View>
       </Touchable>
-      <View style={styles.text}>
+      <View style={[styles.text, { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText role="heading" variant="section">
           {strings.calls}
         </AppText>
@@ -57,7 +60,7 @@ export function TransportControls({ call }: { call: Call }): ReactElement {
 }
 
 const themedStyles = defineThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
   playButton: {
     width: PLAY_BUTTON_SIZE,
     height: PLAY_BUTTON_SIZE,

@@ -3,7 +3,7 @@
 /** A longer call scrolls, so that its notes stay apart. */
 const VISIBLE_DURATION_SEC = 7;
 /** Beyond this, the image has too few pixels to enlarge. */
-const MAX_ZOOM = 12;
+const MAX_ZOOM = 8;
 /** iOS reports no finish for playback that starts at the very end. */
 const END_MARGIN_SEC = 0.05;
 

@@ -30,10 +30,10 @@ test('a bird without photo, call or size says so, and omits the size', async () 
 
 test('the credit follows the photo into the viewer, which no other screen shows', async () => {
   const { navigation } = await renderSpeciesDetail({ speciesId: 'uguisu' });
-  expectTexts('Visitor Center · Taken in March');
+  expectTexts('Visitor Center · March');
   await pressControl('Next photo');
   await pressControl('Enlarge photo 2 of 2');
-  expect(screen.getAllByText('Visitor Center · Taken in April')).toHaveLength(2);
+  expect(screen.getAllByText('Visitor Center · April')).toHaveLength(2);
   await performAction(() => navigation.navigate('SightingForm'));
   expect(screen.queryByLabelText('Close', { includeHiddenElements: true })).toBeNull();
 });

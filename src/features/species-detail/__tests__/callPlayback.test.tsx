@@ -16,7 +16,11 @@ test.each([
   ['going back', ({ navigation }) => navigation.goBack()],
   ['another screen on top', ({ navigation }) => navigation.navigate('SightingForm')],
   ['the background', ({ device }) => device.appLifecycle.setState('background')],
-  ['a replaced pack', ({ services }) => services.contentPack.downloadPack()],
+  [
+    'a replaced pack',
+    ({ device, services }) =>
+      device.packServer.publishPack({ version: 2 }).then(services.contentPack.downloadPack),
+  ],
   ['a deleted pack', ({ services }) => services.contentPack.deletePack()],
 ])(
   '%s stops and releases the call, and autoplay does not restart it',
@@ -54,7 +58,7 @@ test('in silent mode the button stays on Play, and the hint replaces the field m
   await performAction(() => device.clock.advanceTime(1000));
 
   expect(screen.getByLabelText('Play Song')).toBeOnTheScreen();
-  expect(screen.getByText('Silent mode is on')).toBeOnTheScreen();
+  expect(screen.getByText('Silent mode')).toBeOnTheScreen();
   expect(screen.getByText(/Silent mode mutes calls/)).toBeOnTheScreen();
   expect(screen.queryByText(/disturb wild birds/)).toBeNull();
 });

@@ -11,7 +11,7 @@ import { defineThemedStyles, ICON_SIZES, SPACING, useThemedStyles } from '@/them
 import { fitPhotoToFrame } from '../domain/photoFit';
 import { SPECIES_DETAIL_STRINGS } from '../strings';
 
-const BACKDROP_BLUR_RADIUS = 24;
+const BACKDROP_BLUR_RADIUS = 40;
 
 /** One carousel page. A photo of another shape is shown whole, over a blurred copy of itself. */
 export function FittedPhoto({ photo }: { photo: Photo }): ReactElement {
@@ -27,7 +27,7 @@ export function FittedPhoto({ photo }: { photo: Photo }): ReactElement {
 
   if (hasFailed) {
     return (
-      <View style={styles.frame}>
+      <View style={[styles.frame, styles.failure]}>
         <Icon name="image-outline" size={ICON_SIZES.large} color="actionText" />
         <AppText variant="detail" isCentered>
           {strings.photoFailed}
@@ -37,14 +37,14 @@ export function FittedPhoto({ photo }: { photo: Photo }): ReactElement {
   }
 
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, loadedSize && styles.paper]}>
       {widthPercent !== heightPercent && (
         <Image
           source={thumbnailUri}
           alt=""
           cachePolicy="memory"
           blurRadius={BACKDROP_BLUR_RADIUS}
-          style={[StyleSheet.absoluteFill, styles.backdrop, loadedSize && styles.paper]}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
       )}
       <Image
@@ -53,10 +53,7 @@ export function FittedPhoto({ photo }: { photo: Photo }): ReactElement {
         cachePolicy="memory"
         onLoad={({ source }) => setLoadedSize(source)}
         onError={() => setHasFailed(true)}
-        style={[
-          loadedSize && styles.paper,
-          { width: `${widthPercent}%`, height: `${heightPercent}%` },
-        ]}
+        style={{ width: `${widthPercent}%`, height: `${heightPercent}%` }}
       />
     </View>
   );
@@ -70,8 +67,9 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     gap: SPACING.sm,
     overflow: 'hidden',
   },
+  failure: { paddingHorizontal: SPACING.wide },
   // The enlargement moves the blur's faded edge out of the frame.
-  backdrop: { opacity: 0.75, transform: [{ scale: 1.3 }] },
-  // An image with transparency is drawn for white paper. Before the load, white would flash.
+  backdrop: { opacity: 0.55, transform: [{ scale: 1.5 }] },
+  // An image with transparency is drawn for a light ground. Before the load, white would flash.
   paper: { backgroundColor: colors.onPhoto },
 }));

@@ -35,7 +35,7 @@ export function PhotoCarousel({ photos, storePaths }: PhotoCarouselProps): React
     return (
       <View style={[styles.frame, styles.emptyFrame]}>
         <Scenery name="landscape" style={StyleSheet.absoluteFill} />
-        <Badge tone="onPhoto" icon="image-outline" label={strings.noPhoto} style={styles.counter} />
+        <Badge tone="onPhoto" icon="image-outline" label={strings.noPhoto} style={styles.corner} />
       </View>
     );
   }
@@ -54,7 +54,7 @@ export function PhotoCarousel({ photos, storePaths }: PhotoCarouselProps): React
         onPress={() => setPhotoIndex(targetIndex)}
         style={[styles.arrow, styles[direction]]}
       >
-        <View style={styles.arrowDisc}>
+        <View style={styles.disc}>
           <Icon
             name={direction === 'nextPhoto' ? 'chevron-forward' : 'chevron-back'}
             size={ICON_SIZES.inline}
@@ -87,12 +87,14 @@ export function PhotoCarousel({ photos, storePaths }: PhotoCarouselProps): React
       </components.PhotoPager>
       {photoIndex > 0 && renderArrow('previousPhoto', photoIndex - 1)}
       {photoIndex < photos.length - 1 && renderArrow('nextPhoto', photoIndex + 1)}
-      <Badge
-        tone="onPhoto"
-        icon="expand"
-        label={`${photoIndex + 1} / ${photos.length}`}
-        style={styles.counter}
-      />
+      <View style={styles.corner}>
+        {photos.length > 1 && (
+          <Badge tone="onPhoto" label={`${photoIndex + 1} / ${photos.length}`} />
+        )}
+        <View style={styles.disc}>
+          <Icon name="expand" size={ICON_SIZES.caption} color="onPhoto" />
+        </View>
+      </View>
       {caption !== '' && (
         <View style={styles.caption}>
           <AppText variant="caption" color="onPhoto" numberOfLines={2}>
@@ -128,7 +130,7 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
   arrow: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   previousPhoto: { left: 0 },
   nextPhoto: { right: 0 },
-  arrowDisc: {
+  disc: {
     width: ICON_SIZES.large,
     height: ICON_SIZES.large,
     alignItems: 'center',
@@ -136,7 +138,15 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.photoScrim,
   },
-  counter: { position: 'absolute', top: SPACING.sm, right: SPACING.sm, pointerEvents: 'none' },
+  corner: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    top: SPACING.sm,
+    right: SPACING.sm,
+    pointerEvents: 'none',
+  },
   caption: {
     position: 'absolute',
     bottom: 0,

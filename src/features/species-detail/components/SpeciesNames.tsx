@@ -16,7 +16,9 @@ export function SpeciesNames({ species }: { species: Species }): ReactElement {
   const isSeen = useSeenSpeciesIds().has(species.id);
   return (
     <View style={styles.names}>
-      <AppText variant="title">{getSpeciesName(species, language)}</AppText>
+      <AppText role="heading" variant="title">
+        {getSpeciesName(species, language)}
+      </AppText>
       <View style={styles.otherNames}>
         {listOtherNames(species, language).map((name) => (
           <AppText key={name} variant="detail" style={styles.name}>

@@ -45,8 +45,6 @@ export function listOtherNames(species: Species, language: Language): string[] {
 }
 
 export function formatPhotoCaption(photo: Photo, language: Language): string {
-  const { formatTakenMonth } = SPECIES_DETAIL_STRINGS[language];
-  const month =
-    photo.takenMonth && formatTakenMonth(formatMonth(photo.takenMonth, language, 'long'));
+  const month = photo.takenMonth && formatMonth(photo.takenMonth, language, 'long');
   return [localizeField(photo, 'credit', language), month].filter(Boolean).join(' · ');
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState, Screen } from '@/components/ui';
-import { getSpeciesName } from '@/features/content-pack';
 import { DownloadPrompt, useCatalog } from '@/features/content-pack/ui';
-import { useLanguage } from '@/i18n';
+import { useLocalizedStrings } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { SpeciesActionBar } from '../components/SpeciesActionBar';
@@ -15,8 +14,7 @@ export function SpeciesDetailScreen({
   route,
 }: RootScreenProps<'SpeciesDetail'>): ReactElement {
   const { speciesId, listedSpeciesIds = [] } = route.params;
-  const language = useLanguage();
-  const strings = SPECIES_DETAIL_STRINGS[language];
+  const strings = useLocalizedStrings(SPECIES_DETAIL_STRINGS);
   const catalog = useCatalog();
   const species = catalog?.getSpecies(speciesId);
 
@@ -37,7 +35,7 @@ export function SpeciesDetailScreen({
   }
 
   return (
-    <Screen title={getSpeciesName(species, language)} hasBackButton>
+    <Screen title={strings.guide} hasBackButton>
       <SpeciesPage key={speciesId} catalog={catalog} species={species} />
       <SpeciesActionBar
         species={species}
