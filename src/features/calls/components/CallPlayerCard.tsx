@@ -1,5 +1,5 @@
 import type { Call } from '@yamabiko/schema';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -19,12 +19,14 @@ export function CallPlayerCard({ calls }: { calls: readonly Call[] }): ReactElem
     useAppServices().callPlayer.store,
     (state) => calls.find((call) => call === state.selectedCall) ?? calls[0],
   );
+  // Starting the new clip's sound takes priority over drawing its spectrogram.
+  const timelineCall = useDeferredValue(selectedCall);
   useOpenCalls(calls);
   return (
     <Card style={styles.card}>
       <TransportControls call={selectedCall} />
       <View>
-        <CallTimeline key={selectedCall.id} call={selectedCall} />
+        <CallTimeline call={timelineCall} />
         <PlaybackNote />
       </View>
       <View style={styles.list}>

@@ -47,7 +47,7 @@ export function createCallPlayback(
     cancelStartTimeout?.();
   }
 
-  function pause(): void {
+  function pausePlayback(): void {
     cancelPlayRequest();
     runWhenLoaded((loadedSound) => loadedSound.pause());
   }
@@ -73,7 +73,7 @@ export function createCallPlayback(
     listener.onProgress(pendingSeekCount > 0 ? { isPlaying } : { isPlaying, positionSec });
     if (didFinish) {
       // Without the pause, Android plays again after the seek.
-      pause();
+      pausePlayback();
       seekTo(0);
     }
   }
@@ -97,7 +97,7 @@ export function createCallPlayback(
         loadedSound.play();
       });
     },
-    pause,
+    pause: pausePlayback,
     seekTo,
     setPlaybackRate: (rate) => runWhenLoaded((loadedSound) => loadedSound.setPlaybackRate(rate)),
     release(): void {
