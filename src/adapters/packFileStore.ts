@@ -1,6 +1,6 @@
 /** Persistent storage for packs. Every path uses `/` and is relative to the store's root. */
 export interface PackFileStore {
-  /** Creates missing parent directories and replaces an existing file. */
+  /** Creates missing parent directories and replaces an existing file. `bytes` may be a subarray. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   /** Creates missing parent directories and replaces an existing file. Rejects if the source is missing. */
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;

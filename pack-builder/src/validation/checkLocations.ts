@@ -1,8 +1,8 @@
 /** Compares each point and beacon with the route of its area. */
 import {
+  computeMetersPerLongitudeDegree,
   METERS_PER_LATITUDE_DEGREE,
   parseRouteVertices,
-  RADIANS_PER_DEGREE,
 } from '@yamabiko/schema';
 import type { Area, Coordinate } from '@yamabiko/schema';
 
@@ -14,23 +14,23 @@ const MAX_ROUTE_DISTANCE_M = 200;
 
 /** Measures to the nearest segment, on a plane whose origin is `position`. */
 function computeRouteDistanceM(position: Coordinate, vertices: Coordinate[]): number {
-  const longitudeScale = Math.cos(position.lat * RADIANS_PER_DEGREE);
+  const longitudeScale = computeMetersPerLongitudeDegree(position.lat);
   const offsets = vertices.map(({ lat, lon }) => [
     (lon - position.lon) * longitudeScale,
-    lat - position.lat,
+    (lat - position.lat) * METERS_PER_LATITUDE_DEGREE,
   ]);
-  let minDistance = Infinity;
+  let minDistanceM = Infinity;
   for (let index = 1; index < offsets.length; index += 1) {
     const [startX, startY] = offsets[index - 1];
     const [deltaX, deltaY] = [offsets[index][0] - startX, offsets[index][1] - startY];
     const projection = -(startX * deltaX + startY * deltaY) / (deltaX ** 2 + deltaY ** 2 || 1);
     const fraction = Math.min(1, Math.max(0, projection));
-    minDistance = Math.min(
-      minDistance,
+    minDistanceM = Math.min(
+      minDistanceM,
       Math.hypot(startX + fraction * deltaX, startY + fraction * deltaY),
     );
   }
-  return minDistance * METERS_PER_LATITUDE_DEGREE;
+  return minDistanceM;
 }
 
 export function checkLocations(

@@ -86,7 +86,7 @@ export const CONTENT_PACK_STRINGS = defineStrings({
     size: 'サイズ',
     downloadedOn: '取得日',
     deleteContent: 'コンテンツを削除',
-    deleteTitle: 'コンテンツを削除しますか？',
+    deleteTitle: 'コンテンツの削除',
     deleteMessage:
       '地図・図鑑・鳴き声をこの端末から削除します。もう一度ダウンロードすれば使えます。観察記録は残ります。',
     deleteFailure: '削除できませんでした。もう一度お試しください。',

@@ -19,14 +19,29 @@ interface ReadOptions {
   shouldVerifyCrc: boolean;
 }
 
+/** The chunks of a stored entry are consecutive views of the archive, which need no copy. */
+function joinChunks(chunks: Uint8Array[], length: number): Uint8Array {
+  const [firstChunk] = chunks;
+  if (firstChunk && firstChunk.buffer === chunks[chunks.length - 1].buffer) {
+    return new Uint8Array(firstChunk.buffer, firstChunk.byteOffset, length);
+  }
+  const bytes = new Uint8Array(length);
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
 function readEntryBytes(
   entry: ZipEntry,
   { timeSlicer, shouldVerifyCrc }: ReadOptions,
 ): Promise<Uint8Array> {
   return new Promise((resolve, reject) => {
-    const bytes = new Uint8Array(entry.uncompressedSize);
+    const chunks: Uint8Array[] = [];
     const stream = entry.internalStream('uint8array');
-    let offset = 0;
+    let length = 0;
     let crc = 0;
 
     function rejectAsCorrupt(message: string): void {
@@ -36,9 +51,10 @@ function readEntryBytes(
 
     stream
       .on('data', (chunk) => {
-        offset += chunk.length;
-        if (offset > bytes.length) return rejectAsCorrupt(`expected ${bytes.length} bytes`);
-        bytes.set(chunk, offset - chunk.length);
+        length += chunk.length;
+        if (length > entry.uncompressedSize)
+          return rejectAsCorrupt(`expected ${entry.uncompressedSize} bytes`);
+        chunks.push(chunk);
         if (shouldVerifyCrc) crc = CRC32.buf(chunk, crc);
         if (timeSlicer.isSliceExhausted()) {
           stream.pause();
@@ -49,7 +65,7 @@ function readEntryBytes(
       .on('end', () =>
         shouldVerifyCrc && crc !== entry.crc32
           ? rejectAsCorrupt(`expected CRC-32 ${entry.crc32}, received ${crc}`)
-          : resolve(bytes),
+          : resolve(joinChunks(chunks, length)),
       )
       .resume();
   });
