@@ -43,10 +43,19 @@ function readEntryBytes(
     const stream = entry.internalStream('uint8array');
     let length = 0;
     let crc = 0;
+    let isPaused = false;
 
     function rejectAsCorrupt(message: string): void {
       stream.pause();
       reject(new PackInstallError('corruptArchive', `entry "${entry.name}": ${message}`));
+    }
+
+    async function pauseUntilNextSlice(): Promise<void> {
+      isPaused = true;
+      stream.pause();
+      await timeSlicer.yieldIfNeeded();
+      isPaused = false;
+      stream.resume();
     }
 
     stream
@@ -56,10 +65,8 @@ function readEntryBytes(
           return rejectAsCorrupt(`expected ${entry.uncompressedSize} bytes`);
         chunks.push(chunk);
         if (shouldVerifyCrc) crc = CRC32.buf(chunk, crc);
-        if (timeSlicer.isSliceExhausted()) {
-          stream.pause();
-          timeSlicer.yieldIfNeeded().then(() => stream.resume(), reject);
-        }
+        // A paused stream still emits the remaining output of its current compressed block.
+        if (!isPaused && timeSlicer.isSliceExhausted()) pauseUntilNextSlice().catch(reject);
       })
       .on('error', (error) => rejectAsCorrupt(error.message))
       .on('end', () =>
