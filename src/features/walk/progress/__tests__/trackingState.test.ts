@@ -150,7 +150,7 @@ describe('off-route alert', () => {
   test.each([
     ['a 100 m detour', [0, 100, 100, 100, 100, 100, 100, 0], 5, 1],
     ['two detours', [0, 100, 100, 100, 0, 100, 100, 100], 5, 2],
-    ['a return to 39 m between detours', [0, 100, 100, 100, 39, 39, 100, 100, 100], 5, 2],
+    ['a return to 39 m between detours', [0, 100, 100, 100, 39, 39, 39, 100, 100, 100], 5, 2],
     ['one noisy fix at 39 m during a detour', [0, 60, 60, 60, 39, 60, 60, 60], 5, 1],
     ['a return to 45 m between detours', [0, 100, 100, 100, 45, 100, 100, 100], 5, 1],
     ['positions that alternate between 45 and 55 m', [0, ...Array(20).fill([45, 55]).flat()], 0, 0],

@@ -30,6 +30,8 @@ export interface TrackingState {
   vectorToRoute: RouteVector | null;
   /** Consecutive fixes beyond `OFF_ROUTE_THRESHOLD_M`. */
   distantFixCount: number;
+  /** Consecutive fixes within `ON_ROUTE_THRESHOLD_M` while `isOffRoute`. */
+  nearFixCount: number;
   isOffRoute: boolean;
 }
 
@@ -40,14 +42,15 @@ export const INITIAL_TRACKING_STATE: TrackingState = {
   odometer: { walkedM: 0, anchor: null },
   vectorToRoute: null,
   distantFixCount: 0,
+  nearFixCount: 0,
   isOffRoute: false,
 };
 
 const ON_ROUTE_THRESHOLD_M = 40;
-/** Beyond this, clearing an alert takes two fixes, so that noise cannot make one deviation two. */
+/** Beyond this, a return needs confirmation, so that noise cannot make one deviation two. */
 const CERTAIN_RETURN_THRESHOLD_M = 20;
 const OFF_ROUTE_THRESHOLD_M = 50;
-const OFF_ROUTE_FIX_COUNT = 3;
+const CONFIRMATION_FIX_COUNT = 3;
 const ASSUMED_ACCURACY_M = 20;
 const MAX_USABLE_ACCURACY_M = 100;
 const FINISH_ENTRY_DISTANCE_M = 25;
@@ -103,6 +106,7 @@ function applyOnRouteFix(
     odometer: match.hasOutlier ? state.odometer : advanceOnRoute(route, state.odometer, match),
     vectorToRoute: null,
     distantFixCount: 0,
+    nearFixCount: 0,
     isOffRoute: false,
   };
 }
@@ -114,11 +118,12 @@ export function applyFix(route: RouteModel, state: TrackingState, fix: LocationF
   const { cellIndex, distanceM } = findRouteCell(route, state.match, observation);
   const isDistant = distanceM - accuracyM > OFF_ROUTE_THRESHOLD_M;
   if (accuracyM > MAX_USABLE_ACCURACY_M && !isDistant) return state;
+  const nearFixCount = distanceM <= ON_ROUTE_THRESHOLD_M ? state.nearFixCount + 1 : 0;
   const isReturnUnconfirmed =
     state.isOffRoute &&
     distanceM > CERTAIN_RETURN_THRESHOLD_M &&
-    (state.vectorToRoute?.distanceM ?? 0) > ON_ROUTE_THRESHOLD_M;
-  if (distanceM <= ON_ROUTE_THRESHOLD_M && !isReturnUnconfirmed)
+    nearFixCount < CONFIRMATION_FIX_COUNT;
+  if (nearFixCount > 0 && !isReturnUnconfirmed)
     return applyOnRouteFix(route, state, observation, distanceM);
 
   const distantFixCount = isDistant ? state.distantFixCount + 1 : 0;
@@ -131,6 +136,7 @@ export function applyFix(route: RouteModel, state: TrackingState, fix: LocationF
       bearingDeg: computeBearingDeg(fix, route.cells[cellIndex]),
     },
     distantFixCount,
-    isOffRoute: state.isOffRoute || (canAlert && distantFixCount >= OFF_ROUTE_FIX_COUNT),
+    nearFixCount,
+    isOffRoute: state.isOffRoute || (canAlert && distantFixCount >= CONFIRMATION_FIX_COUNT),
   };
 }
