@@ -64,7 +64,8 @@ export function WalkingMapsCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
-    justifyContent: 'flex-end',
+    flexDirection: 'column-reverse',
+    justifyContent: 'space-between',
     overflow: 'hidden',
     borderRadius: RADII.card,
     boxShadow: SHADOWS.banner,
@@ -78,5 +79,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   text: { flex: 1 },
-  badge: { position: 'absolute', top: SPACING.md, right: SPACING.md },
+  badge: { alignSelf: 'flex-end', marginTop: SPACING.md, marginRight: SPACING.md },
 });

@@ -31,6 +31,7 @@ interface MapControlsProps {
 }
 
 const MAX_LEGEND_TEXT_SCALE = 1.2;
+const MIN_REGULAR_VIEWPORT_HEIGHT = 320;
 
 /** The scale, the attribution and the camera buttons, which move down with the panel. */
 export function MapControls({
@@ -48,6 +49,7 @@ export function MapControls({
   const strings = useLocalizedStrings(MAP_STRINGS);
   const mapColors = useMapColors();
   const legendStyle = [styles.legend, { backgroundColor: mapColors.legendBackground }];
+  const isCompact = viewportHeight < MIN_REGULAR_VIEWPORT_HEIGHT;
   const scaleBar = computeScaleBar(camera);
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(viewportHeight, panelTop.get()) }],
@@ -68,7 +70,7 @@ export function MapControls({
             {scaleBar.label}
           </AppText>
         </View>
-        <View style={styles.buttons}>
+        <View style={[styles.buttons, isCompact && styles.compactButtons]}>
           <Touchable
             aria-label={strings.fitRoute}
             onPress={() => onFitRoute()}
@@ -98,6 +100,7 @@ export function MapControls({
           <AppText
             variant="caption"
             maxFontSizeMultiplier={MAX_LEGEND_TEXT_SCALE}
+            numberOfLines={isCompact ? 2 : undefined}
             style={styles.attribution}
           >
             {attribution}
@@ -142,6 +145,7 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
   attribution: { flexShrink: 1 },
   scaleBar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.primaryText },
   buttons: { gap: SPACING.sm },
+  compactButtons: { flexDirection: 'row' },
   button: {
     alignItems: 'center',
     justifyContent: 'center',

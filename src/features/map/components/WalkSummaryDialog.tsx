@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Illustration } from '@/components/artwork';
 import { AppText, Button, Dialog } from '@/components/ui';
@@ -26,6 +26,9 @@ interface WalkSummaryDialogProps {
   onClose(): void;
 }
 
+/** Scaled with the text size, so that large text gets a single column. */
+const MIN_COLUMN_WIDTH = 116;
+
 export function WalkSummaryDialog({
   areaName,
   summary: { walk, durationMs, walkedM, speciesIds },
@@ -34,6 +37,7 @@ export function WalkSummaryDialog({
   const styles = useThemedStyles(themedStyles);
   const language = useLanguage();
   const strings = MAP_STRINGS[language];
+  const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
   const catalog = useCatalog();
   const species = speciesIds.flatMap((id) => catalog?.getSpecies(id) ?? []);
   const statistics = [
@@ -50,7 +54,7 @@ export function WalkSummaryDialog({
     >
       <View style={styles.heading}>
         <Illustration name="walkFinished" size={96} />
-        <View style={styles.headingText}>
+        <View style={[styles.headingText, { flexBasis }]}>
           <AppText variant="rowTitle">{areaName}</AppText>
           <AppText variant="detail" color="secondaryText">
             {formatDate(walk.startedAtMs, language)}
@@ -59,7 +63,7 @@ export function WalkSummaryDialog({
       </View>
       <View style={styles.grid}>
         {statistics.map((statistic) => (
-          <Statistic key={statistic.label} {...statistic} style={styles.cell} />
+          <Statistic key={statistic.label} {...statistic} style={[styles.cell, { flexBasis }]} />
         ))}
       </View>
       {species.length > 0 && <SpeciesStrip species={species} parentPadding={SPACING.xl} />}
@@ -69,11 +73,12 @@ export function WalkSummaryDialog({
 
 const themedStyles = defineThemedStyles(({ colors }) => ({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
-  headingText: { flexGrow: 1, flexBasis: 130, gap: SPACING.xs },
+  headingText: { flexGrow: 1, maxWidth: '100%', gap: SPACING.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   cell: {
     flexGrow: 1,
-    flexBasis: '45%',
+    minWidth: '45%',
+    maxWidth: '100%',
     padding: SPACING.md,
     borderRadius: RADII.control,
     backgroundColor: colors.insetBackground,

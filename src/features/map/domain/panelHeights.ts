@@ -9,7 +9,7 @@ export interface PanelHeights {
 /** Enough for the elevation profile, or for the start of the description. */
 const PREVIEW_HEIGHT = 148;
 const MAX_RESTING_FRACTION = 0.44;
-const MAX_COLLAPSED_FRACTION = 0.55;
+const MAX_COLLAPSED_FRACTION = 0.47;
 const EXPANDED_FRACTION = 0.88;
 
 export function computePanelHeights(containerHeight: number, headerHeight: number): PanelHeights {

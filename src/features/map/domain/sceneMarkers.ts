@@ -8,8 +8,8 @@ import { MAP_STRINGS } from '../strings';
 
 const SHAPES_FROM_BOTTOM: readonly MapMarker['shape'][] = [
   'arrow',
-  'callout',
   'beacon',
+  'callout',
   'cluster',
   'point',
   'selectedPoint',
