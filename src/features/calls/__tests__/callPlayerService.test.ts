@@ -11,7 +11,8 @@ beforeEach(async () => {
 });
 
 const getState = () => callPlayer.store.getState();
-const getSound = () => audioPlayer.sounds.at(-1);
+const getSound = () =>
+  audioPlayer.sounds.findLast(({ uri }) => uri.endsWith(getState().selectedCall.localPath));
 const openBird = (isReturnVisit = false) =>
   callPlayer.openCalls([song, contactCall], { isReturnVisit });
 
@@ -37,7 +38,10 @@ test("leaves the audio session, and so the user's music, alone until a call play
 
   await playCall(song);
   expect(audioPlayer.playsInSilentMode).toBe(false);
-  expect(audioPlayer.sounds).toMatchObject([{ playbackRate: 0.5, status: { positionSec: 2 } }]);
+  expect(audioPlayer.sounds).toMatchObject([
+    { playbackRate: 0.5, status: { positionSec: 2 } },
+    { status: { isLoaded: true, isPlaying: false } },
+  ]);
 });
 
 test('after leaving one bird mid-call, only the next bird sounds, from 0:00 at full speed', async () => {
@@ -124,12 +128,12 @@ test.each([
   ['configuring the session', () => jest.spyOn(audioPlayer, 'configureSession')],
 ])('an error in %s marks the clip, and a retry clears the mark', async (_name, createSpy) => {
   const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-  openBird();
-  await flushPromises();
-  createSpy().mockImplementationOnce(() => {
+  const failingSpy = createSpy().mockImplementation(() => {
     throw new Error('unavailable');
   });
+  openBird();
   await playCall(contactCall);
+  failingSpy.mockRestore();
   expect(getState().failedCallIds).toEqual([contactCall.id]);
   expect(audioPlayer.listUnreleasedSounds()).toEqual([]);
 

@@ -1,9 +1,9 @@
-/** Owns the app's only sound, and decides when it starts and stops. */
+/** Plays one call at a time, and decides when it starts and stops. */
 import type { Call } from '@yamabiko/schema';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppAdapters, Unsubscribe } from '@/adapters';
-import type { ContentPackService } from '@/features/content-pack';
+import type { ContentPackService, PackCatalog } from '@/features/content-pack';
 import type { PreferencesService } from '@/preferences';
 import { reportError } from '@/utils';
 
@@ -58,8 +58,16 @@ export function createCallPlayerService(dependencies: CallPlayerDependencies): C
   const store = createStore(() => INITIAL_STATE);
   let currentVisit: { calls: readonly Call[] } | null = null;
   let playback: CallPlayback | null = null;
+  /** Loaded ahead, because visitors usually go down the list. It receives no command. */
+  let nextClip: { call: Call; playback: CallPlayback } | null = null;
+
+  function releaseNextClip(): void {
+    nextClip?.playback.release();
+    nextClip = null;
+  }
 
   function stopPlayback(): void {
+    releaseNextClip();
     playback?.release();
     playback = null;
     store.setState(STOPPED_STATE);
@@ -82,6 +90,34 @@ export function createCallPlayerService(dependencies: CallPlayerDependencies): C
       store.setState({ silentModeHint: nextHint });
   }
 
+  function preloadNextClip(currentCall: Call, catalog: PackCatalog): void {
+    const calls = currentVisit?.calls ?? [currentCall];
+    const call = calls[(calls.indexOf(currentCall) + 1) % calls.length];
+    if (nextClip || call === currentCall || store.getState().failedCallIds.includes(call.id))
+      return;
+    nextClip = { call, playback: createPlayback(call, catalog) };
+  }
+
+  function createPlayback(call: Call, catalog: PackCatalog): CallPlayback {
+    const isSelected = (): boolean => store.getState().selectedCall === call;
+    return createCallPlayback(dependencies, catalog.getStorePath(call.localPath), {
+      onLoad: () => setCallFailure(call.id, false),
+      onProgress(progress): void {
+        if (!isSelected()) return;
+        store.setState(progress);
+        if (progress.isPlaying) replaceHint('detected', 'possible');
+        preloadNextClip(call, catalog);
+      },
+      onPlayIgnored: () => replaceHint('possible', 'detected'),
+      onFailure(error): void {
+        reportError('playCall', error);
+        if (isSelected()) stopPlayback();
+        else releaseNextClip();
+        setCallFailure(call.id, true);
+      },
+    });
+  }
+
   /** Selects `call` and returns its playback, or null when its screen is not in front. */
   function loadCall(call: Call): CallPlayback | null {
     const { catalog } = contentPack.store.getState();
@@ -90,21 +126,11 @@ export function createCallPlayerService(dependencies: CallPlayerDependencies): C
     if (!catalog || !isVisible) return null;
     if (playback && call === selectedCall) return playback;
 
+    const preloadedPlayback = nextClip?.call === call ? nextClip.playback : null;
+    if (preloadedPlayback) nextClip = null;
     stopPlayback();
     store.setState({ selectedCall: call });
-    playback = createCallPlayback(dependencies, catalog.getStorePath(call.localPath), {
-      onLoad: () => setCallFailure(call.id, false),
-      onProgress(progress): void {
-        store.setState(progress);
-        if (progress.isPlaying) replaceHint('detected', 'possible');
-      },
-      onPlayIgnored: () => replaceHint('possible', 'detected'),
-      onFailure(error): void {
-        reportError('playCall', error);
-        stopPlayback();
-        setCallFailure(call.id, true);
-      },
-    });
+    playback = preloadedPlayback ?? createPlayback(call, catalog);
     playback.setPlaybackRate(playbackRate);
     return playback;
   }
