@@ -18,15 +18,15 @@ const NORTHWARD = createRouteModel([ORIGIN, translateCoordinate(ORIGIN, 0, 2000)
 
 const replayWalk = (route, options) => replayFixes(route, generateFixes(route, options));
 
-/** Fixes 5 s apart beside the middle of `NORTHWARD`, each at its distance to the east. */
-function replayDistances(distancesM, accuracyM: number | null = 5) {
+/** Fixes beside the middle of `NORTHWARD`, each at its distance to the east. */
+function replayDistances(distancesM, accuracyM: number | null = 5, intervalMs = 5000) {
   const truth = { offsetM: 1000, direction: 1 };
   return replayFixes(
     NORTHWARD,
     distancesM.map((eastM, index) => ({
       ...translateCoordinate(ORIGIN, eastM, truth.offsetM),
       accuracyM: index === 0 ? 5 : accuracyM,
-      timestampMs: index * 5000,
+      timestampMs: index * intervalMs,
       truth,
     })),
   );
@@ -166,6 +166,10 @@ describe('off-route alert', () => {
 
   test.each([1, 2, 3, 4, 5])('a noisy 100 m detour gives one alert (seed %i)', (seed) => {
     expect(replayFixes(LOOP, generateFixes(insertDetour(LOOP), { seed })).alertCount).toBe(1);
+  });
+
+  test('does not repeat within seconds of a return', () => {
+    expect(replayDistances([0, 70, 70, 70, 35, 35, 35, 70, 70, 70], 5, 1000).alertCount).toBe(1);
   });
 
   test('gives the distance and bearing back', () => {

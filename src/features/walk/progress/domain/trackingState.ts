@@ -33,6 +33,8 @@ export interface TrackingState {
   /** Consecutive fixes within `ON_ROUTE_THRESHOLD_M` while `isOffRoute`. */
   nearFixCount: number;
   isOffRoute: boolean;
+  /** When the last alert cleared. */
+  returnedAtMs: number | null;
 }
 
 export const INITIAL_TRACKING_STATE: TrackingState = {
@@ -44,6 +46,7 @@ export const INITIAL_TRACKING_STATE: TrackingState = {
   distantFixCount: 0,
   nearFixCount: 0,
   isOffRoute: false,
+  returnedAtMs: null,
 };
 
 const ON_ROUTE_THRESHOLD_M = 40;
@@ -51,6 +54,8 @@ const ON_ROUTE_THRESHOLD_M = 40;
 const CERTAIN_RETURN_THRESHOLD_M = 20;
 const OFF_ROUTE_THRESHOLD_M = 50;
 const CONFIRMATION_FIX_COUNT = 3;
+/** A walker who has returned needs about this long to leave the route again. */
+const ALERT_COOLDOWN_MS = 15_000;
 const ASSUMED_ACCURACY_M = 20;
 const MAX_USABLE_ACCURACY_M = 100;
 const FINISH_ENTRY_DISTANCE_M = 25;
@@ -108,6 +113,7 @@ function applyOnRouteFix(
     distantFixCount: 0,
     nearFixCount: 0,
     isOffRoute: false,
+    returnedAtMs: state.isOffRoute ? observation.timestampMs : state.returnedAtMs,
   };
 }
 
@@ -127,7 +133,10 @@ export function applyFix(route: RouteModel, state: TrackingState, fix: LocationF
     return applyOnRouteFix(route, state, observation, distanceM);
 
   const distantFixCount = isDistant ? state.distantFixCount + 1 : 0;
-  const canAlert = state.match !== null && !state.isFinished;
+  const isInCooldown =
+    state.returnedAtMs !== null &&
+    Math.abs(fix.timestampMs - state.returnedAtMs) < ALERT_COOLDOWN_MS;
+  const canAlert = state.match !== null && !state.isFinished && !isInCooldown;
   return {
     ...state,
     odometer: advanceOffRoute(state.odometer, observation),
