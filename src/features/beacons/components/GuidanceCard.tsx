@@ -21,7 +21,7 @@ import { GUIDANCE_STRINGS } from '../strings';
 /** The photo takes the height that the header, a typical message and its button leave. */
 const RESERVED_HEIGHT = 520;
 const MIN_PHOTO_HEIGHT = 130;
-const MAX_PHOTO_HEIGHT = 340;
+const MAX_PHOTO_HEIGHT = 280;
 
 interface GuidanceCardProps {
   delivery: GuidanceDelivery;

@@ -72,7 +72,7 @@ export function InAppBanner(): ReactElement | null {
         </View>
         {banners.length > 1 && (
           <View style={[styles.row, styles.footer]}>
-            <AppText variant="detail" color="onAction" style={styles.text}>
+            <AppText variant="detail" color="onAction" style={styles.queuedCount}>
               {strings.formatQueuedCount(banners.length - 1)}
             </AppText>
             <Touchable
@@ -105,9 +105,13 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
   text: { flex: 1 },
   closeButton: { marginRight: SPACING.xs },
   footer: {
-    paddingLeft: SPACING.lg,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
     borderTopWidth: 1,
     borderTopColor: colors.headerButtonBackground,
   },
-  footerButton: { justifyContent: 'center', maxWidth: '60%', paddingHorizontal: SPACING.lg },
+  queuedCount: { maxWidth: '100%' },
+  footerButton: { justifyContent: 'center', maxWidth: '100%' },
 }));
