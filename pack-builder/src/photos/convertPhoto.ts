@@ -10,20 +10,21 @@ import { PHOTO_SETTINGS } from './photoSettings';
 export type PhotoFields = Pick<Photo, 'localPath' | 'thumbnailPath' | 'widthPx' | 'heightPx'>;
 
 export async function convertPhoto(sourceBytes: Uint8Array): Promise<ConvertedMedia<PhotoFields>> {
-  const { longEdgePx, thumbnailShortEdgePx, quality } = PHOTO_SETTINGS;
+  const { longEdgePx, svgLongEdgePx, thumbnailShortEdgePx, webpOptions } = PHOTO_SETTINGS;
   const { format, compression, icc } = await sharp(sourceBytes).metadata();
   const decodableBytes = compression === 'hevc' ? await decodeHeic(sourceBytes, icc) : sourceBytes;
+  const edgePx = format === 'svg' ? svgLongEdgePx : longEdgePx;
   const { data: image, info } = await sharp(decodableBytes)
     .autoOrient()
-    .resize(longEdgePx, longEdgePx, { fit: 'inside', withoutEnlargement: format !== 'svg' })
-    .webp({ quality })
+    .resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: format !== 'svg' })
+    .webp(webpOptions)
     .toBuffer({ resolveWithObject: true });
   const thumbnail = await sharp(image)
     .resize(thumbnailShortEdgePx, thumbnailShortEdgePx, {
       fit: 'outside',
       withoutEnlargement: true,
     })
-    .webp({ quality })
+    .webp(webpOptions)
     .toBuffer();
 
   const localPath = buildMediaPath('photos', image, 'webp');
