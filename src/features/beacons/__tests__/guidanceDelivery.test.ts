@@ -161,6 +161,14 @@ test('a message that is recovered an hour late is a banner, even with permission
   expect(walk.listTitles()).toEqual([]);
 });
 
+test('a clock change during the write still gives a system notification', async () => {
+  const { device, emitBeacon, listTitles } = await startGuidedWalk();
+  const pendingHit = emitBeacon(POINT_BEACON);
+  device.clock.timeMs += MS_PER_HOUR;
+  await pendingHit;
+  expect(listTitles()).toEqual(['Boardwalk ahead']);
+});
+
 test('a notification that the OS rejects becomes a banner', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   const { device, emitBeacon, listBannerTitles } = await startGuidedWalk();

@@ -50,14 +50,13 @@ export function createGuidanceDispatcher({
   const store = createStore<GuidanceState>(() => ({ deliveries: [] }));
   let lastNotifiedTimes = new Map<string, number>();
 
-  function buildNotification({ id, message, matchedAtMs }: GuidanceDelivery): AppNotification {
+  function buildNotification({ id, message }: GuidanceDelivery): AppNotification {
     const { language } = preferences.store.getState();
     return {
       id,
       title: localizeField(message, 'title', language),
       body: localizeField(message, 'body', language),
       target: { screen: 'NotificationDetail', deliveryId: id },
-      isBannerOnly: clock.getTimeMs() - matchedAtMs > MAX_ALERT_DELAY_MS,
       onDelivered: () => runDetached('markDelivered', markDelivered(appDatabase, id)),
     };
   }
@@ -86,7 +85,9 @@ export function createGuidanceDispatcher({
       const records = await readDeliveries(appDatabase);
       store.setState({ deliveries: records.map(({ delivery }) => delivery) });
       for (const { delivery, isDelivered } of records) {
-        if (!isDelivered) await notifications.redeliverNotification(buildNotification(delivery));
+        if (isDelivered) continue;
+        const isBannerOnly = clock.getTimeMs() - delivery.matchedAtMs > MAX_ALERT_DELAY_MS;
+        await notifications.redeliverNotification({ ...buildNotification(delivery), isBannerOnly });
       }
     },
     handleTrigger({ id: beaconId, message }, walkId): void {
