@@ -6,11 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMMON_STRINGS, useLocalizedStrings } from '@/i18n';
 import { defineThemedStyles, MIN_TOUCH_TARGET, SPACING, useThemedStyles } from '@/theme';
 
-import { AppText } from './AppText';
+import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
-
-/** Navigation bars on both platforms stop scaling before body text does. */
-const MAX_TITLE_SCALE = 1.3;
 
 interface ScreenProps {
   title: string;
@@ -50,16 +47,7 @@ export function Screen({
           </View>
           <View style={styles.titleRow}>
             {titleIcon}
-            <AppText
-              role="heading"
-              variant="header"
-              color="onHeader"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_TITLE_SCALE}
-              style={styles.title}
-            >
-              {title}
-            </AppText>
+            <HeaderTitle title={title} />
           </View>
           <View style={styles.headerSide}>{headerAction}</View>
         </View>
@@ -87,5 +75,4 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: SPACING.sm,
   },
-  title: { flexShrink: 1 },
 }));

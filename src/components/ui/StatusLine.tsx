@@ -1,11 +1,20 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { MIN_TOUCH_TARGET, RADII, SPACING, useDesignTokens } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+/** With less room than this for the text, the action moves to its own line. */
+const MIN_TEXT_WIDTH = 140;
 
 export interface StatusLineProps {
   tone: 'information' | 'success' | 'warning' | 'error' | 'accent';
@@ -29,6 +38,7 @@ export function StatusLine({
   style,
 }: StatusLineProps): ReactElement {
   const { colors } = useDesignTokens();
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       aria-live="polite"
@@ -40,17 +50,23 @@ export function StatusLine({
       ]}
     >
       <Icon name={icon} color={tone === 'accent' ? 'accentText' : tone} />
-      <View style={styles.text}>
-        <AppText variant="label">{message}</AppText>
-        {detail !== undefined && <AppText variant="caption">{detail}</AppText>}
+      <View style={styles.content}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText variant="label">{message}</AppText>
+          {detail !== undefined && <AppText variant="caption">{detail}</AppText>}
+        </View>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            onPress={() => action.onPress()}
+            style={styles.action}
+          >
+            <AppText variant="label" style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
       </View>
-      {action && (
-        <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="label" style={styles.actionLabel}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
     </View>
   );
 }
@@ -64,7 +80,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   inset: { borderRadius: RADII.control },
-  text: { flex: 1, paddingVertical: SPACING.sm },
-  action: { justifyContent: 'center', maxWidth: '40%' },
-  actionLabel: { textDecorationLine: 'underline', textAlign: 'right' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
+  action: { justifyContent: 'center', maxWidth: '100%' },
+  actionLabel: { textDecorationLine: 'underline' },
 });

@@ -110,7 +110,7 @@ export const CHECK_STRINGS = defineStrings({
   },
   ja: {
     title: 'ビーコン点検',
-    downloadTitle: 'ビーコンを点検するには、コンテンツをダウンロードしてください',
+    downloadTitle: 'ビーコンを点検するには\nダウンロードが必要です',
     noBeacons: 'この公園にビーコンはありません',
     noBeaconsDetail: 'コンテンツにビーコンを登録すると、ここに表示されます。',
     unavailable: 'ビーコンを受信できません',

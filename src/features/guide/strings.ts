@@ -31,7 +31,7 @@ export const GUIDE_STRINGS = defineStrings({
     clearSearchAndFilters: 'Clear search and filters',
   },
   ja: {
-    downloadPrompt: '図鑑を使うにはコンテンツをダウンロードしてください',
+    downloadPrompt: '図鑑を使うには\nダウンロードが必要です',
     searchLabels: { bird: '野鳥を検索', plant: '植物を検索' },
     searchPlaceholder: '名前・学名・科で検索',
     clearSearchField: '入力を消去',

@@ -61,7 +61,7 @@ export const MAP_STRINGS = defineStrings({
     done: 'Done',
   },
   ja: {
-    downloadPrompt: '地図を使うにはコンテンツをダウンロードしてください',
+    downloadPrompt: '地図を使うには\nダウンロードが必要です',
     noAreas: '散策マップはまだありません',
     areaRemoved: 'このエリアは掲載を終了しました',
     showAllAreas: 'エリア一覧を見る',

@@ -100,7 +100,7 @@ export const SETTINGS_STRINGS = defineStrings({
     mediaCredits: 'クレジット',
     mediaCreditsHelp: '写真・録音・地図の提供者',
     mediaKinds: { map: '地図', photo: '写真', call: '録音' },
-    creditsDownloadPrompt: 'クレジットを見るにはコンテンツをダウンロードしてください',
+    creditsDownloadPrompt: 'クレジットを見るには\nダウンロードが必要です',
     noCredits: 'このコンテンツにクレジットはありません',
     licences: 'ライセンス',
     licencesHelp: 'フォントとオープンソース',

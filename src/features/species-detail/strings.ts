@@ -34,7 +34,7 @@ export const SPECIES_DETAIL_STRINGS = defineStrings({
   },
   ja: {
     guide: '図鑑',
-    downloadPrompt: '図鑑を使うにはコンテンツをダウンロードしてください',
+    downloadPrompt: '図鑑を使うには\nダウンロードが必要です',
     notFound: 'この種は図鑑に掲載されていません',
     notFoundDetail: 'コンテンツの更新により、掲載が終了しました。',
     markAsSeen: '観察を記録する',

@@ -47,7 +47,7 @@ export const SURVEY_STRINGS = defineStrings({
     viewStatus: 'View',
   },
   ja: {
-    downloadPrompt: '回答するにはコンテンツをダウンロードしてください',
+    downloadPrompt: '回答するには\nダウンロードが必要です',
     noItemsTitle: '現在アンケートはありません',
     noItemsMessage: '新しいアンケートは、コンテンツの更新とともに届きます。',
     introductionTitle: 'ご感想をお聞かせください',
