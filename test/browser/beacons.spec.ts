@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { getButton, getText, openTab } from './fixtures/locators';
 import { FIXED_PACK_CONTENT } from '../../dev/pack-server';
 
 const [POINT_HIT, BIRD_HIT, TIT_HIT] = FIXED_PACK_CONTENT.beacons.map(({ uuid, major, minor }) => ({
@@ -9,9 +10,6 @@ const [POINT_HIT, BIRD_HIT, TIT_HIT] = FIXED_PACK_CONTENT.beacons.map(({ uuid, m
 }));
 const MS_PER_MINUTE = 60_000;
 const UNAVAILABLE_TEXT = 'Guidance notifications unavailable';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function openArea(page, areaName) {
   await page.getByRole('button', { name: areaName }).click();
@@ -136,11 +134,11 @@ test('the setting takes effect in mid-walk, and the map can turn it on again', a
   simulator,
 }) => {
   await startWalk(page);
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await openTab(page, 'Home');
   await getButton(page, 'Settings').click();
   await page.getByRole('switch', { name: 'Beacon notifications' }).click();
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Maps' }).click();
+  await openTab(page, 'Maps');
   await expect(getText(page, 'Guidance is turned off')).toBeVisible();
   await simulator.emitBeacon(BIRD_HIT);
   await getButton(page, 'Turn on').click();

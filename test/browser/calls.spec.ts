@@ -1,10 +1,9 @@
 import { expect, findBirdGuidance, startAudioMonitor, test } from './fixtures';
+import { getButton } from './fixtures/locators';
 import { openSpecies } from './fixtures/openSpecies';
 import { buildPackFiles, FIXED_PACK_CONTENT } from '../../dev/pack-server';
 
 const [BIRD] = FIXED_PACK_CONTENT.species;
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function openBird({ page, simulator }, prepareApp = async () => {}) {
   await page.goto('/');

@@ -2,10 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { expect, finishOnboarding, test } from './fixtures';
 import { generateSpecies } from './fixtures/generateSpecies';
+import { getButton, openTab } from './fixtures/locators';
 import { FIXED_PACK_CONTENT } from '../../dev/pack-server';
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const getRows = (page: Page) => page.getByRole('button').and(page.getByTestId('species-row'));
 
 /** The names of the rows in the viewport, from top to bottom. Recycling shuffles the DOM order. */
@@ -44,7 +43,7 @@ test('acceptance 2: Offline guides', async ({ context, page, simulator }) => {
   await page.waitForLoadState('networkidle');
   await context.setOffline(true);
 
-  await page.getByRole('tab', { name: 'Plants' }).click();
+  await openTab(page, 'Plants');
   await getButton(page, /^Rabbit-ear Iris, /).click();
   await expect(page.getByText(/^Grows in shallow water/)).toBeVisible();
   const photo = page.locator('img[src^="blob:"]').filter({ visible: true }).first();
@@ -54,7 +53,7 @@ test('acceptance 2: Offline guides', async ({ context, page, simulator }) => {
 test('an input method keeps its composition while the rows update', async ({ page, simulator }) => {
   await page.goto('/');
   await simulator.completeSetup();
-  await page.getByRole('tab', { name: 'Birds' }).click();
+  await openTab(page, 'Birds');
   await page.getByRole('searchbox').click();
   const devTools = await page.context().newCDPSession(page);
   for (const text of ['うg', 'うぐ', 'うぐい', 'うぐいｓ', 'うぐいす', 'ｳｸﾞｲｽ']) {
@@ -79,7 +78,7 @@ test('search, filters and scroll position survive a visit to Species Detail', as
   await server.publishPack({ content: { ...FIXED_PACK_CONTENT, species } });
   await page.goto('/');
   await simulator.completeSetup();
-  await page.getByRole('tab', { name: 'Birds' }).click();
+  await openTab(page, 'Birds');
   await getButton(page, 'Filters').click();
   await page.getByRole('checkbox', { name: 'Forest' }).click();
   await getButton(page, /^Show/).click();

@@ -1,15 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { expect, type SimulatorProxy, test } from './fixtures';
-import { walkAlongRoute } from './walkAlongRoute';
+import { getButton } from './fixtures/locators';
+import { walkAlongRoute } from './fixtures/walkAlongRoute';
 import { buildPackFiles, FIXED_PACK_CONTENT, generatePng } from '../../dev/pack-server';
 
 const [AREA] = FIXED_PACK_CONTENT.areas;
 const [WEST, SOUTH, EAST, NORTH] = AREA.bbox;
 const AREA_CENTER = { lat: (SOUTH + NORTH) / 2, lon: (WEST + EAST) / 2, accuracyM: 40 };
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 async function openAreaMap(
   page: Page,

@@ -1,8 +1,7 @@
 import { expect, finishOnboarding, test } from './fixtures';
 import { buildPackFiles, FIXED_PACK_CONTENT } from '../../dev/pack-server';
 import packageManifest from '../../package.json';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+import { getButton } from './fixtures/locators';
 
 test('skipped permissions, switches and the language can be changed, and persist', async ({
   page,

@@ -4,16 +4,14 @@ import type { Page } from '@playwright/test';
 import Papa from 'papaparse';
 
 import { expect, test } from './fixtures';
+import { getButton, openTab } from './fixtures/locators';
 import { buildSightingInsertSql } from './fixtures/sightingSql';
 import { FIXED_PACK_CONTENT } from '../../dev/pack-server';
 
 const [UGUISU] = FIXED_PACK_CONTENT.species;
 const ROW_LABEL = 'Japanese Bush Warbler, Horornis diphone';
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const getField = (page: Page, label: string) => page.getByLabel(label, { exact: true });
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 async function openNewForm(page: Page) {
   await openTab(page, 'Birds');

@@ -1,13 +1,12 @@
 /** The questionnaire and its queue, against the real server and its database. */
 import { expect, test } from './fixtures';
+import { getButton, getText } from './fixtures/locators';
 
 const VISIT_COUNT_LABEL = 'How often have you visited this park?';
 const RATING_LABEL = 'How would you rate your visit?';
 const ERROR_COLOR = 'rgb(185, 28, 28)';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getItem = (page, name) => page.getByRole('group', { name });
-const getStatus = (page, label) => page.getByText(label, { exact: true });
 const listAnswers = (server) => server.database.query('SELECT answers FROM survey_responses');
 
 async function restartApp(page) {
@@ -50,13 +49,13 @@ test('acceptance 11: Offline questionnaire', async ({ page, server, simulator })
 
   await getButton(page, 'Submit').dblclick();
   await expect(page.getByRole('heading', { name: 'Thank you!' })).toBeVisible();
-  await expect(getStatus(page, 'Queued')).toBeVisible();
+  await expect(getText(page, 'Queued')).toBeVisible();
   await restartApp(page);
-  await expect(getStatus(page, 'Queued')).toBeVisible();
+  await expect(getText(page, 'Queued')).toBeVisible();
   expect(await listAnswers(server)).toEqual([]);
 
   await simulator.setNetworkState('online');
-  await expect(getStatus(page, 'Sent')).toBeVisible();
+  await expect(getText(page, 'Sent')).toBeVisible();
   expect(await listAnswers(server)).toEqual([
     {
       answers: {
@@ -86,12 +85,12 @@ test('a database outage fails a response after five attempts, and Resend deliver
   await getButton(page, 'Submit').click();
   await expect(async () => {
     await simulator.advanceClock(600_000);
-    expect(await getStatus(page, 'Failed').isVisible()).toBe(true);
+    expect(await getText(page, 'Failed').isVisible()).toBe(true);
   }).toPass({ intervals: [200] });
   await server.database.setReachable(true);
   await getButton(page, 'Resend').click();
 
-  await expect(getStatus(page, 'Sent')).toBeVisible();
+  await expect(getText(page, 'Sent')).toBeVisible();
   expect(statuses).toEqual([503, 503, 503, 503, 503, 200]);
   expect(await listAnswers(server)).toHaveLength(1);
 });
@@ -103,7 +102,7 @@ test("a captive portal's page does not count as sent", async ({ page, server }) 
 
   await getButton(page, 'Submit').click();
 
-  await expect(getStatus(page, 'Sent')).toBeVisible();
+  await expect(getText(page, 'Sent')).toBeVisible();
   expect(await listAnswers(server)).toHaveLength(1);
 });
 
@@ -114,12 +113,12 @@ test('a response is stored once when the app closes before the 200 arrives', asy
   await page.route('**/survey', (route) => route.fetch());
   await getButton(page, 'Submit').click();
   await expect.poll(() => listAnswers(server)).toHaveLength(1);
-  await expect(getStatus(page, 'Queued')).toBeVisible();
+  await expect(getText(page, 'Queued')).toBeVisible();
   await page.route('**/survey', (route) => route.continue());
 
   await restartApp(page);
 
-  await expect(getStatus(page, 'Sent')).toBeVisible();
+  await expect(getText(page, 'Sent')).toBeVisible();
   expect(await listAnswers(server)).toHaveLength(1);
 });
 

@@ -1,4 +1,5 @@
 import { expect, findBirdGuidance, finishOnboarding, startAudioMonitor, test } from './fixtures';
+import { getButton } from './fixtures/locators';
 
 test.use({ packSource: process.env.CONTENT_DIRECTORY ? 'contentDirectory' : 'sample' });
 
@@ -11,18 +12,17 @@ test('a walk leads from the pack download, through a beacon notification, to a b
   const { area, beacon, message, species } = findBirdGuidance(content);
   const advertisement = { uuid: beacon.uuid, major: beacon.major, minor: beacon.minor, rssi: -60 };
   const messageTitle = message.titleEn ?? message.title;
-  const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
   await test.step('download the pack', async () => {
     await page.goto('/');
     await finishOnboarding(page);
-    await getButton('Download').click();
+    await getButton(page, 'Download').click();
     const birdCount = content.species.filter(({ kind }) => kind === 'bird').length;
-    await expect(getButton(`Birds, ${birdCount} species`)).toBeVisible({ timeout: 60_000 });
+    await expect(getButton(page, `Birds, ${birdCount} species`)).toBeVisible({ timeout: 60_000 });
   });
 
   await test.step('open the map with its route and points', async () => {
-    await getButton(/^Walking Maps/).click();
+    await getButton(page, /^Walking Maps/).click();
     await page.getByRole('button', { name: area.nameEn ?? area.name }).click();
     await expect(page.locator('.leaflet-overlay-pane path').first()).toBeVisible();
     for (const point of content.points.filter(({ areaId }) => areaId === area.id)) {
@@ -37,8 +37,8 @@ test('a walk leads from the pack download, through a beacon notification, to a b
 
   await test.step('start the walk at the beacon', async () => {
     await simulator.setLocation({ lat: beacon.lat, lon: beacon.lon, accuracyM: 8 });
-    await getButton('Start walk').click();
-    await expect(getButton('Stop')).toBeVisible();
+    await getButton(page, 'Start walk').click();
+    await expect(getButton(page, 'Stop')).toBeVisible();
     await expect(page.getByLabel('Your position')).toBeInViewport();
   });
 
@@ -52,13 +52,13 @@ test('a walk leads from the pack download, through a beacon notification, to a b
   await test.step('open the species from the notification', async () => {
     await page.getByTestId('simulator-notification').click();
     await expect(page.getByRole('heading', { name: messageTitle })).toBeVisible();
-    await getButton('Open in the guide').click();
+    await getButton(page, 'Open in the guide').click();
     await expect(page.getByText(species.scientificName).filter({ visible: true })).toBeVisible();
   });
 
   await test.step('play its call', async () => {
     const audioMonitor = await startAudioMonitor(page);
-    await getButton(/^Play /)
+    await getButton(page, /^Play /)
       .first()
       .click();
     await expect

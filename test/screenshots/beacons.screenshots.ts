@@ -1,12 +1,10 @@
 import { defineScenario, expect } from './harness';
 import { findBirdGuidance } from '../browser/fixtures';
 
-async function prepareScenario({ page, server, simulator, selectText }) {
+async function prepareScenario({ page, server, simulator, selectText, getButton, getAreaButton }) {
   const content = await server.readContent();
   const { area, beacon } = findBirdGuidance(content);
   const areaBeacons = content.beacons.filter(({ areaId }) => areaId === area.id);
-  const getButton = (english, japanese) =>
-    page.getByRole('button', { name: selectText(english, japanese) });
   const waitForText = (english, japanese) =>
     expect(
       page.getByText(selectText(english, japanese)).filter({ visible: true }).first(),
@@ -18,14 +16,13 @@ async function prepareScenario({ page, server, simulator, selectText }) {
     area,
     areaBeacons,
     birdBeacon: beacon,
-    getButton,
     waitForText,
     emitBeacon: ({ uuid, major, minor }, rssi = -60) =>
       simulator.emitBeacon({ uuid, major, minor, rssi }),
     async openMap() {
       await simulator.setLocation({ lat: beacon.lat, lon: beacon.lon, accuracyM: 8 });
       await getButton(/^Walking Maps/, /^散策マップ/).click();
-      await getButton(area.nameEn ?? area.name, area.name).click();
+      await getAreaButton(area).click();
     },
     async startWalk() {
       await getButton('Start walk', '散策を開始').click();
@@ -35,8 +32,8 @@ async function prepareScenario({ page, server, simulator, selectText }) {
 }
 
 defineScenario('guidance-status', async (context) => {
-  const { page, simulator, captureState } = context;
-  const { content, area, areaBeacons, emitBeacon, getButton, openMap, startWalk, waitForText } =
+  const { page, simulator, getButton, getAreaButton, captureState } = context;
+  const { content, area, areaBeacons, emitBeacon, openMap, startWalk, waitForText } =
     await prepareScenario(context);
   await openMap();
   await waitForText('Guidance starts', '散策を始めると');
@@ -80,24 +77,16 @@ defineScenario('guidance-status', async (context) => {
 
   await getButton(/^Back$/, /^戻る$/).click();
   const otherArea = content.areas.find(({ id }) => id !== area.id);
-  await getButton(otherArea.nameEn ?? otherArea.name, otherArea.name).click();
+  await getAreaButton(otherArea).click();
   await getButton('Start walk', '散策を開始').click();
   await waitForText('End and start', '終了して開始');
   await captureState('second-walk');
 });
 
 defineScenario('notification-detail', async (context) => {
-  const { page, server, simulator, captureState } = context;
-  const {
-    content,
-    areaBeacons,
-    birdBeacon,
-    emitBeacon,
-    getButton,
-    openMap,
-    startWalk,
-    waitForText,
-  } = await prepareScenario(context);
+  const { page, server, simulator, getButton, captureState } = context;
+  const { content, areaBeacons, birdBeacon, emitBeacon, openMap, startWalk, waitForText } =
+    await prepareScenario(context);
   const pointBeacon = areaBeacons.find(
     ({ messageId }) => content.messages.find(({ id }) => id === messageId).targetType === 'poi',
   );
@@ -132,11 +121,11 @@ defineScenario('notification-detail', async (context) => {
 });
 
 defineScenario('beacon-check', async (context) => {
-  const { simulator, captureState } = context;
-  const { content, emitBeacon, getButton, waitForText } = await prepareScenario(context);
+  const { simulator, getButton, captureState } = context;
+  const { content, emitBeacon, waitForText } = await prepareScenario(context);
   const [firstBeacon, secondBeacon, thirdBeacon] = content.beacons;
   await getButton(/^Settings$/, /^設定$/).click();
-  await getButton('Beacon check', 'ビーコン点検').click();
+  await getButton(/^Beacon check/, /^ビーコン点検/).click();
   await waitForText('Not detected yet', '未検出');
   await captureState('none-detected');
 

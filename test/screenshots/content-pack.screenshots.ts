@@ -1,9 +1,7 @@
 import { defineScenario, expect } from './harness';
 import { buildPackFiles } from '../../dev/pack-server';
 
-defineScenario('content-pack', async ({ page, server, simulator, selectText, captureState }) => {
-  const getButton = (english: string, japanese: string) =>
-    page.getByRole('button', { name: selectText(english, japanese), exact: true });
+defineScenario('content-pack', async ({ page, server, simulator, getButton, captureState }) => {
   const deleteButton = getButton('Delete content', 'コンテンツを削除');
   const captureCard = async (stateName: string, button = deleteButton) => {
     await button.evaluate((element) => element.scrollIntoView({ block: 'center' }));

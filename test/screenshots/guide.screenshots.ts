@@ -2,14 +2,12 @@ import { defineScenario, expect } from './harness';
 import { finishOnboarding } from '../browser/fixtures';
 import { buildSightingInsertSql } from '../browser/fixtures/sightingSql';
 
-defineScenario('guide', async ({ page, server, simulator, selectText, captureState }) => {
+defineScenario('guide', async (context) => {
+  const { page, server, simulator, selectText, getButton, getAreaButton, openTab, captureState } =
+    context;
   const { species, areas } = await server.readContent();
   const birds = species.filter(({ kind }) => kind === 'bird');
   const plant = species.find(({ kind }) => kind === 'plant')!;
-  const getButton = (english: string, japanese: string) =>
-    page.getByRole('button', { name: new RegExp(`^${selectText(english, japanese)}`) });
-  const openTab = (english: string, japanese: string) =>
-    page.getByRole('tab', { name: selectText(english, japanese) }).click();
   const searchField = page.getByRole('searchbox');
 
   await page.goto('/');
@@ -37,19 +35,17 @@ defineScenario('guide', async ({ page, server, simulator, selectText, captureSta
   await searchField.clear();
 
   await openTab('Maps', 'マップ');
-  await page
-    .getByRole('button', { name: selectText(areas[0].nameEn ?? areas[0].name, areas[0].name) })
-    .click();
-  await getButton('Start walk', '散策を(開始|始める|はじめる)').click();
+  await getAreaButton(areas[0]).click();
+  await getButton('Start walk', '散策を開始').click();
   await openTab('Birds', '野鳥');
   await page.getByRole('checkbox', { name: selectText('This area', 'このエリア') }).click();
-  await getButton('Filters', '絞り込み').click();
+  await getButton(/^Filters/, /^絞り込み/).click();
   const groups = page.getByRole('dialog').getByRole('group');
   await groups.nth(0).getByRole('checkbox').nth(3).click();
   await groups.nth(0).getByRole('checkbox').nth(4).click();
   await groups.nth(1).getByRole('checkbox').first().click();
   await captureState('filter-dialog');
-  await getButton('Show', '\\d+種を表示').click();
+  await getButton(/^Show/, /^\d+種を表示/).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureState('filtered');
 

@@ -1,10 +1,7 @@
 import { defineScenario, expect } from './harness';
 import { finishOnboarding } from '../browser/fixtures';
 
-defineScenario('home', async ({ page, server, simulator, selectText, captureState }) => {
-  const getButton = (english: string, japanese: string) =>
-    page.getByRole('button', { name: selectText(english, japanese), exact: true });
-
+defineScenario('home', async ({ page, server, simulator, getButton, captureState }) => {
   await page.goto('/');
   await finishOnboarding(page);
   await expect(getButton('Download', 'ダウンロード')).toBeVisible();

@@ -1,25 +1,20 @@
 import { defineScenario, expect, type ScenarioContext } from './harness';
-import { walkAlongRoute } from '../browser/walkAlongRoute';
+import { walkAlongRoute } from '../browser/fixtures/walkAlongRoute';
 
-async function openAreaList({ page, server, simulator, selectText }: ScenarioContext) {
-  const { areas, points } = await server.readContent();
-  const getButton = (english: string | RegExp, japanese: string | RegExp) =>
-    page.getByRole('button', { name: selectText(english, japanese), exact: true });
-  const openArea = ({ name, nameEn }: (typeof areas)[number]) =>
-    page.getByRole('button', { name: selectText(nameEn ?? name, name) }).click();
+async function openAreaList({ page, server, simulator, getButton }: ScenarioContext) {
   await page.goto('/');
   await simulator.completeSetup();
   await getButton(/^Walking Maps/, /^散策マップ/).click();
-  return { areas, points, getButton, openArea };
+  return server.readContent();
 }
 
 defineScenario('map', async (context) => {
-  const { page, simulator, selectText, captureState } = context;
-  const { areas, points, getButton, openArea } = await openAreaList(context);
+  const { page, simulator, selectText, getButton, getAreaButton, captureState } = context;
+  const { areas, points } = await openAreaList(context);
   await captureState('area-list');
 
   await simulator.setGpsSignalEnabled(false);
-  await openArea(areas[0]);
+  await getAreaButton(areas[0]).click();
   await captureState('finding-position');
 
   await simulator.setGpsSignalEnabled(true);
@@ -47,10 +42,10 @@ defineScenario('map', async (context) => {
 });
 
 defineScenario('map-walk', async (context) => {
-  const { page, simulator, selectText, captureState } = context;
-  const { areas, getButton, openArea } = await openAreaList(context);
+  const { page, simulator, getButton, getAreaButton, openTab, captureState } = context;
+  const { areas } = await openAreaList(context);
   const [area] = areas.toSorted((first, second) => second.durationMin - first.durationMin);
-  await openArea(area);
+  await getAreaButton(area).click();
   await walkAlongRoute(page, area, 0, 0);
   await captureState('before-start');
 
@@ -74,7 +69,7 @@ defineScenario('map-walk', async (context) => {
   await simulator.advanceClock(180_000);
   await captureState('stale-position');
 
-  await page.getByRole('tab', { name: selectText('Home', 'ホーム') }).click();
+  await openTab('Home', 'ホーム');
   await captureState('home');
 
   await simulator.advanceClock(6 * 3_600_000);

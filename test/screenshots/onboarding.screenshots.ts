@@ -1,9 +1,6 @@
 import { defineScenario } from './harness';
 
-defineScenario('onboarding', async ({ page, selectText, captureState }) => {
-  const getButton = (english: string, japanese: string) =>
-    page.getByRole('button', { name: selectText(english, japanese), exact: true });
-
+defineScenario('onboarding', async ({ page, getButton, captureState }) => {
   await page.goto('/');
   await getButton('Get started', 'はじめる').waitFor();
   await captureState('welcome');

@@ -1,9 +1,7 @@
 import { defineScenario } from './harness';
 import { finishOnboarding } from '../browser/fixtures';
 
-defineScenario('settings', async ({ page, simulator, selectText, captureState }) => {
-  const getButton = (english: string, japanese: string) =>
-    page.getByRole('button', { name: selectText(english, japanese), exact: true });
+defineScenario('settings', async ({ page, simulator, selectText, getButton, captureState }) => {
   const scrollToHeading = (english: string, japanese: string) =>
     page
       .getByRole('heading', { name: selectText(english, japanese), exact: true })

@@ -6,14 +6,12 @@ import {
   ENABLE_SIGHTINGS_SQL,
 } from '../browser/fixtures/sightingSql';
 
-defineScenario('sightings', async ({ page, server, simulator, selectText, captureState }) => {
+defineScenario('sightings', async (context) => {
+  const { page, server, simulator, selectText, getButton, openTab, captureState } = context;
   const { species, areas } = await server.readContent();
   const [firstBird, secondBird] = species.filter(({ kind }) => kind === 'bird');
   const plant = species.find(({ kind }) => kind === 'plant')!;
-  const getButton = (english: string, japanese: string) =>
-    page.getByRole('button', { name: new RegExp(`^${selectText(english, japanese)}`) }).first();
-  const openSightings = () =>
-    page.getByRole('tab', { name: selectText('Sightings', '記録') }).click();
+  const openSightings = () => openTab('Sightings', '記録');
   const dateField = page.getByLabel(selectText('Date', '日付'), { exact: true });
   const noteField = page.getByLabel(selectText('Note', 'メモ'), { exact: true });
   const note = selectText(
@@ -45,11 +43,15 @@ defineScenario('sightings', async ({ page, server, simulator, selectText, captur
   await expect(page.getByText(note)).toBeVisible();
   await captureState('list');
 
-  await getButton('Delete sighting', '記録を削除').click();
+  await getButton(/^Delete sighting/, /^記録を削除/)
+    .first()
+    .click();
   await captureState('delete-confirmation');
   await page.keyboard.press('Escape');
 
-  await getButton('Edit sighting', '記録を編集').click();
+  await getButton(/^Edit sighting/, /^記録を編集/)
+    .first()
+    .click();
   await expect(noteField).toBeVisible();
   await captureState('edit-form');
   await dateField.fill('2999-01-01');
@@ -67,18 +69,23 @@ defineScenario('sightings', async ({ page, server, simulator, selectText, captur
   await captureState('discard-confirmation');
   await getButton('Discard', '破棄').click();
 
-  await getButton('Export', 'CSV').click();
+  await getButton(/^Export/, /^CSV/).click();
   await expect(getButton('Retry', '再試行')).toBeVisible();
   await captureState('export-failed');
   await simulator.executeSql(ENABLE_SIGHTINGS_SQL);
 
-  await getButton(firstBird.nameEn ?? firstBird.nameRomaji!, firstBird.nameJa).click();
-  await getButton('Edit sighting', '記録を編集').evaluate((button) =>
-    button.scrollIntoView({ block: 'center' }),
-  );
+  await getButton(
+    new RegExp(`^${firstBird.nameEn ?? firstBird.nameRomaji}`),
+    new RegExp(`^${firstBird.nameJa}`),
+  )
+    .first()
+    .click();
+  await getButton(/^Edit sighting/, /^記録を編集/)
+    .first()
+    .evaluate((button) => button.scrollIntoView({ block: 'center' }));
   await captureState('species-sightings');
   await getButton('Mark as seen', '観察を記録する').click();
   await captureState('new-form');
-  await getButton('Area, ', 'エリア, ').click();
+  await getButton(/^Area, /, /^エリア, /).click();
   await captureState('area-options');
 });

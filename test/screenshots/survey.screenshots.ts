@@ -3,9 +3,7 @@ import { FIXED_PACK_CONTENT } from '../../dev/pack-server';
 import { finishOnboarding } from '../browser/fixtures';
 
 defineScenario('survey', async (context) => {
-  const { page, server, simulator, errorMonitor, selectText, captureState } = context;
-  const getButton = (english: string | RegExp, japanese: string | RegExp) =>
-    page.getByRole('button', { name: selectText(english, japanese), exact: true });
+  const { page, server, simulator, errorMonitor, selectText, getButton, captureState } = context;
   const questionnaireTile = getButton(/^Questionnaire/, /^アンケート/);
   const submitButton = getButton('Submit', '送信する');
 

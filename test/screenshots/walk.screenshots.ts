@@ -1,15 +1,14 @@
 import { defineScenario, expect } from './harness';
 import { findBirdGuidance } from '../browser/fixtures';
 
-defineScenario('walk', async ({ page, server, simulator, selectText, captureState }) => {
+defineScenario('walk', async (context) => {
+  const { page, server, simulator, getButton, getAreaButton, captureState } = context;
   const { area, beacon } = findBirdGuidance(await server.readContent());
-  const getButton = (english: string | RegExp, japanese: string | RegExp) =>
-    page.getByRole('button', { name: selectText(english, japanese) });
   await page.goto('/');
   await simulator.completeSetup();
 
   await getButton(/^Walking Maps/, /^散策マップ/).click();
-  const areaButton = getButton(area.nameEn ?? area.name, area.name);
+  const areaButton = getAreaButton(area);
   await expect(areaButton).toBeVisible();
   await captureState('area-list');
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { createLocalizedLocators, type LocalizedLocators } from './localizedLocators';
 import { COLOR_SCHEMES, LANGUAGES, LOCALES, VIEWPORT_SIZES, type StateVariant } from './matrix';
 import { setTextScale } from './setTextScale';
 import { screenshotInspector, type StateInspector } from './stateInspector';
@@ -8,16 +9,14 @@ import { test as appTest, type AppFixtures } from '../../browser/fixtures';
 
 const HIDDEN_HANDLE_STYLE = '[data-testid="simulator-handle"] { display: none !important; }';
 
-export interface ScenarioContext extends AppFixtures {
+export interface ScenarioContext extends AppFixtures, LocalizedLocators {
   page: Page;
   language: StateVariant['language'];
-  /** Returns the value for the scenario's language. */
-  selectText<Text>(english: Text, japanese: Text): Text;
   /** Captures the page in every colour scheme and viewport, then restores the phone viewport. */
   captureState(stateName: string): Promise<void>;
 }
 
-export const test = appTest.extend<{ stateInspector: StateInspector }>({
+const test = appTest.extend<{ stateInspector: StateInspector }>({
   stateInspector: [screenshotInspector, { option: true }],
 });
 
@@ -58,7 +57,7 @@ export function defineScenario(
           simulator,
           errorMonitor,
           language,
-          selectText: (english, japanese) => (language === 'ja' ? japanese : english),
+          ...createLocalizedLocators(page, language),
           captureState: (stateName) =>
             test.step(stateName, () =>
               inspectVariants(page, stateInspector, { scenarioName, stateName, language }),

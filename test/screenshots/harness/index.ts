@@ -1,4 +1,3 @@
 export { expect } from '../../browser/fixtures';
-export { defineScenario, test } from './defineScenario';
+export { defineScenario } from './defineScenario';
 export type { ScenarioContext } from './defineScenario';
-export type { StateInspector } from './stateInspector';
