@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import { MapRenderer } from '../components/MapRenderer';
 
@@ -72,8 +72,6 @@ test('draws pack tiles, their tint, lines, the accuracy circle and markers, in t
   expect(getProps('MapView')).toMatchObject({
     mapType: Platform.OS === 'android' ? 'none' : 'standard',
     mapPadding: { bottom: 200 },
-    minZoomLevel: 12,
-    maxZoomLevel: 20,
     rotateEnabled: false,
   });
   expect(getProps('Polyline').coordinates).toEqual([{ latitude: 35.6, longitude: 139.2 }]);
@@ -148,6 +146,52 @@ test('applies each camera request once, after the map is ready and has a size', 
   expect(mockMap.animateCamera.mock.lastCall[0]).toEqual({
     center: { latitude: 35, longitude: 139 },
   });
+});
+
+test('limits the zoom by level on Android, and by camera distance on iOS', () => {
+  render(buildMap());
+  const { minZoomLevel, maxZoomLevel, cameraZoomRange } = getProps('MapView');
+  // At zoom 12 and latitude 35.6, one dp is 31.04 m.
+  const distanceM = 1.866 * 31.04 * Dimensions.get('window').height;
+  expect({ minZoomLevel, maxZoomLevel, cameraZoomRange }).toEqual(
+    Platform.select({
+      android: { minZoomLevel: 12, maxZoomLevel: 20 },
+      ios: {
+        cameraZoomRange: {
+          minCenterCoordinateDistance: expect.closeTo(distanceM / 2 ** 8, 0),
+          maxCenterCoordinateDistance: expect.closeTo(distanceM, -1),
+        },
+      },
+    }),
+  );
+});
+
+test.each([
+  ['20 m from a point opens it', 0.00018, [['summit']]],
+  ['200 m from a point opens nothing', 0.0018, []],
+])('a tap on the position dot %s', (_description, latitudeOffset, expectedCalls) => {
+  const position = { ...POSITION, lat: POINT.lat + latitudeOffset };
+  render(buildMap({ markers: [{ ...SUMMIT, id: 'beacon', zIndex: 1 }, SUMMIT, position] }));
+  listProps('Marker')[2].onPress();
+  expect(HANDLERS.onMarkerPress.mock.calls).toEqual(expectedCalls);
+});
+
+test('a recreated map gets new overlays, and the camera request unless the user has moved', () => {
+  const listOverlays = () => ['Polyline', 'Circle'].map((type) => screen.UNSAFE_getByType(type));
+  const reportMapReady = () => act(() => getProps('MapView').onMapReady());
+  render(buildMap());
+  layOutMap();
+  reportMapReady();
+  const previousOverlays = listOverlays();
+
+  reportMapReady();
+  expect(listOverlays().some((overlay) => previousOverlays.includes(overlay))).toBe(false);
+  expect(mockMap.animateToRegion).toHaveBeenCalledTimes(2);
+
+  const region = { latitude: 35, longitude: 139, longitudeDelta: 0.01 };
+  getProps('MapView').onRegionChangeComplete(region, { isGesture: true });
+  reportMapReady();
+  expect(mockMap.animateToRegion).toHaveBeenCalledTimes(2);
 });
 
 test('reports the camera and a pan', () => {

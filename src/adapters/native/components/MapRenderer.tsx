@@ -10,10 +10,12 @@ import {
   convertCameraToRegion,
   convertCoordinate,
   convertRegionToCamera,
+  getZoomLimitProps,
   moveCamera,
 } from './mapCamera';
 import { MapRendererTiles } from './MapRendererTiles';
 import { getMarkerKey, SceneMarker } from './SceneMarker';
+import { useMarkerPress } from './useMarkerPress';
 import type { MapLine, MapRendererProps } from '../../mapRenderer';
 
 /** For a map that is created while the request only pans. */
@@ -35,22 +37,29 @@ function SceneMap({
   const { scheme } = useDesignTokens();
   const isMotionReduced = useReducedMotion();
   const isOffline = useNetInfo().isConnected === false;
-  const windowWidthDp = useWindowDimensions().width;
+  const windowSize = useWindowDimensions();
   const mapRef = useRef<MapView>(null);
   const appliedRequestRef = useRef<typeof cameraRequest>(null);
   const [initialCamera] = useState({ ...cameraRequest, zoom: cameraRequest.zoom ?? DEFAULT_ZOOM });
-  const [initialRegion] = useState(() => convertCameraToRegion(initialCamera, windowWidthDp));
-  const [isReady, setIsReady] = useState(false);
+  const [initialRegion] = useState(() => convertCameraToRegion(initialCamera, windowSize.width));
+  const hasUserMovedRef = useRef(false);
+  const zoomRef = useRef(initialCamera.zoom);
+  const handleMarkerPress = useMarkerPress(scene.markers, zoomRef, onMarkerPress);
+  // Android creates a new map whenever its screen returns. It restores the camera as it was when
+  // the screen left, and each line and circle as it was when first mounted.
+  const [readyCount, setReadyCount] = useState(0);
+  const overlayKey = Math.max(1, readyCount);
   const [widthDp, setWidthDp] = useState(0);
 
   useEffect(() => {
     // Google Maps throws when it fits a region before it has a size.
-    if (!mapRef.current || !isReady || widthDp === 0) return;
+    if (!mapRef.current || readyCount === 0 || widthDp === 0) return;
     if (appliedRequestRef.current === cameraRequest) return;
     const isAnimated = appliedRequestRef.current !== null && !isMotionReduced;
     appliedRequestRef.current = cameraRequest;
+    hasUserMovedRef.current = false;
     moveCamera(mapRef.current, cameraRequest, { widthDp, isAnimated });
-  }, [cameraRequest, isMotionReduced, isReady, widthDp]);
+  }, [cameraRequest, isMotionReduced, readyCount, widthDp]);
 
   return (
     <MapView
@@ -59,19 +68,24 @@ function SceneMap({
       initialRegion={initialRegion}
       mapType={Platform.OS === 'android' && (tiles || isOffline) ? 'none' : 'standard'}
       mapPadding={{ top: 0, right: 0, bottom: scene.bottomInsetDp, left: 0 }}
-      minZoomLevel={scene.minZoom}
-      maxZoomLevel={scene.maxZoom}
+      {...getZoomLimitProps(scene, initialCamera.center, windowSize.height)}
       userInterfaceStyle={scheme}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={() => {
+        if (!hasUserMovedRef.current) appliedRequestRef.current = null;
+        setReadyCount((count) => count + 1);
+      }}
       onLayout={({ nativeEvent: { layout } }) => setWidthDp(layout.height > 0 ? layout.width : 0)}
       onPanDrag={() => onUserPan()}
-      onRegionChangeComplete={(region) => {
+      onRegionChangeComplete={(region, details) => {
+        if (details?.isGesture) hasUserMovedRef.current = true;
         if (widthDp > 0 && region.longitudeDelta > 0) {
-          onCameraChange(convertRegionToCamera(region, widthDp));
+          const camera = convertRegionToCamera(region, widthDp);
+          zoomRef.current = camera.zoom;
+          onCameraChange(camera);
         }
       }}
     >
@@ -83,10 +97,11 @@ function SceneMap({
         />
       )}
       {scene.lines.map((line, lineIndex) => (
-        <SceneLine key={line.id} {...line} zIndex={lineIndex + 1} />
+        <SceneLine key={`${overlayKey}|${line.id}`} {...line} zIndex={lineIndex + 1} />
       ))}
       {accuracyCircle && (
         <Circle
+          key={overlayKey}
           center={convertCoordinate(accuracyCircle)}
           radius={accuracyCircle.radiusM}
           fillColor={accuracyCircle.fillColor}
@@ -95,7 +110,7 @@ function SceneMap({
         />
       )}
       {scene.markers.map((marker) => (
-        <SceneMarker key={getMarkerKey(marker)} {...marker} onPress={onMarkerPress} />
+        <SceneMarker key={getMarkerKey(marker)} {...marker} onPress={handleMarkerPress} />
       ))}
     </MapView>
   );

@@ -27,7 +27,7 @@ export const SceneMarker = memo(function SceneMarker({
       centerOffset={{ x: width / 2 - anchorX, y: height / 2 - anchorY }}
       zIndex={marker.zIndex}
       accessibilityLabel={marker.accessibilityLabel}
-      onPress={marker.isPressable ? () => onPress(marker.id) : undefined}
+      onPress={() => onPress(marker.id)}
     >
       <SceneMarkerView {...marker} />
     </Marker>

@@ -1,15 +1,38 @@
 /** Apple Maps has no zoom level, so a zoom is converted to and from the view's longitude span. */
-import type { Coordinate } from '@yamabiko/schema';
+import { computeTileWidthM, type Coordinate } from '@yamabiko/schema';
+import { Platform } from 'react-native';
 import type MapView from 'react-native-maps';
-import type { LatLng, Region } from 'react-native-maps';
+import type { LatLng, MapViewProps, Region } from 'react-native-maps';
 
-import type { CameraRequest, MapCamera } from '../../mapRenderer';
+import type { CameraRequest, MapCamera, MapScene } from '../../mapRenderer';
 
 export const TILE_SIZE = 256;
 const ANIMATION_DURATION_MS = 300;
+/** The camera's distance per metre of visible height, at MapKit's 30 degree field of view. */
+const CAMERA_DISTANCE_RATIO = 1.866;
 
 export function convertCoordinate({ lat, lon }: Coordinate): LatLng {
   return { latitude: lat, longitude: lon };
+}
+
+/**
+ * On iOS, `minZoomLevel` counts 512 dp tiles, and is enforced after each move by a second move that
+ * ignores `mapPadding`. `cameraZoomRange` is MapKit's own limit.
+ */
+export function getZoomLimitProps(
+  { minZoom, maxZoom }: Pick<MapScene, 'minZoom' | 'maxZoom'>,
+  center: Coordinate,
+  heightDp: number,
+): MapViewProps {
+  if (Platform.OS === 'android') return { minZoomLevel: minZoom, maxZoomLevel: maxZoom };
+  const computeCameraDistanceM = (zoom: number): number =>
+    CAMERA_DISTANCE_RATIO * (heightDp / TILE_SIZE) * computeTileWidthM(center.lat, zoom);
+  return {
+    cameraZoomRange: {
+      minCenterCoordinateDistance: computeCameraDistanceM(maxZoom),
+      maxCenterCoordinateDistance: computeCameraDistanceM(minZoom),
+    },
+  };
 }
 
 export function convertCameraToRegion({ center, zoom }: MapCamera, widthDp: number): Region {
