@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { AppFailureScreen, RootErrorBoundary } from '@/components/ui';
 import { AppServicesContext } from '@/context';
+import { DownloadWakeLock } from '@/features/content-pack/ui';
 import { InAppBanner } from '@/features/notifications/ui';
 import { DesignTokensProvider, useAppFonts } from '@/theme';
 import { reportError } from '@/utils';
@@ -61,6 +62,7 @@ function LaunchGate({ services, onReady }: AppProps): ReactElement | null {
     <RootErrorBoundary>
       <RootNavigator />
       <InAppBanner />
+      <DownloadWakeLock />
     </RootErrorBoundary>
   );
 }

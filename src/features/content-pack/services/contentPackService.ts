@@ -11,6 +11,7 @@ import { fetchManifest } from './fetchManifest';
 import { installPack } from './installPack';
 import { clearPackIndex, listStoredParts, readInstalledPack } from './packIndex';
 import { readPackContent } from './readPackContent';
+import { resumeAfterBackground } from './resumeAfterBackground';
 import type { StagingDependencies } from './stagePack';
 import { createPackCatalog } from '../domain/packCatalog';
 import { getFailureReason, type PackFailureReason } from '../domain/packInstallError';
@@ -109,7 +110,7 @@ export function createContentPackService(
   async function runDownload(signal: AbortSignal): Promise<void> {
     let failureReason: PackFailureReason | null = null;
     try {
-      await installLatestPack(signal);
+      await resumeAfterBackground(appLifecycle, signal, installLatestPack);
     } catch (error) {
       if (!signal.aborted) failureReason = getFailureReason(error);
     }
