@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { ICON_SIZES, SPACING } from '@/theme';
 
@@ -8,6 +8,10 @@ import { Icon } from './Icon';
 
 /** The reason why a field is invalid or an action failed. It renders nothing without a message. */
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="assertive" style={styles.row}>

@@ -1,7 +1,7 @@
 /** The parts that dialogs and sheets share. */
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useRef } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { COMMON_STRINGS, useLocalizedStrings } from '@/i18n';
@@ -9,6 +9,7 @@ import { SPACING, useDesignTokens } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { WindowOverlay } from './WindowOverlay';
 
 export interface OverlayProps {
   title: string;
@@ -22,14 +23,16 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
-/** A native modal is above every screen, so it is hidden while another screen has focus. */
+/** An overlay is above every screen, so it is hidden while another screen has focus. */
 export function OverlayModal({
   title,
   onClose,
   children,
-}: Pick<OverlayProps, 'title' | 'onClose' | 'children'>): ReactElement {
+}: Pick<OverlayProps, 'title' | 'onClose' | 'children'>): ReactElement | null {
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
+  if (Platform.OS === 'ios')
+    return isFocused ? <WindowOverlay onClose={onClose}>{children}</WindowOverlay> : null;
   return (
     <Modal
       aria-label={title}
@@ -38,7 +41,6 @@ export function OverlayModal({
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
-      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
       {children}

@@ -28,6 +28,7 @@ import {
 } from '@/theme';
 
 import type { PanelHeights } from '../domain/panelHeights';
+import { useHardwareBack } from '../hooks/useHardwareBack';
 import { MAP_STRINGS } from '../strings';
 
 export interface MapPanelHandle {
@@ -73,6 +74,7 @@ export function MapPanel({
     [heights],
   );
 
+  useHardwareBack(isExpanded, () => setSnapIndex(RESTING_INDEX));
   useImperativeHandle(ref, () => ({
     revealMap: () => setSnapIndex((index) => Math.min(index, RESTING_INDEX)),
   }));
