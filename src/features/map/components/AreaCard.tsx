@@ -58,7 +58,9 @@ export function AreaCard({ area, onPress }: { area: Area; onPress(): void }): Re
           {facts.map(({ icon, text }) => (
             <View key={icon} style={styles.fact}>
               <Icon name={icon} size={ICON_SIZES.inline} color="actionText" />
-              <AppText variant="label">{text}</AppText>
+              <AppText variant="label" style={styles.factText}>
+                {text}
+              </AppText>
             </View>
           ))}
         </View>
@@ -89,4 +91,5 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
   caption: { gap: SPACING.sm, paddingVertical: SPACING.md, paddingHorizontal: SPACING.lg },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.xs },
   fact: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  factText: { flexShrink: 1 },
 }));

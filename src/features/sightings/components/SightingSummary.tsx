@@ -44,7 +44,7 @@ function GuideProgress({
     <View style={styles.column}>
       <View style={styles.labelRow}>
         <Icon name={KIND_ICONS[kind]} size={ICON_SIZES.inline} color="actionText" />
-        <AppText variant="detail" color="secondaryText">
+        <AppText variant="detail" color="secondaryText" style={styles.label}>
           {strings.seenLabels[kind]}
         </AppText>
       </View>
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.lg },
   column: { flexGrow: 1, minWidth: '46%', gap: SPACING.xs },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  label: { flexShrink: 1 },
   // A smaller line height on a nested span clips the whole line on Android.
   total: { lineHeight: TEXT_STYLES.display.lineHeight },
 });
