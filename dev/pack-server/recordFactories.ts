@@ -1,9 +1,9 @@
-/** Valid pack records. Media paths and search fields derive from the overridden values. */
+/** Valid pack records. Media paths and `nameRomaji` derive from the overridden values. */
 import {
   buildRouteFields,
-  buildSearchFields,
   DEFAULT_COOLDOWN_MIN,
   DEFAULT_TRIGGER_RSSI,
+  romanizeReading,
 } from '@yamabiko/schema';
 import type {
   Area,
@@ -37,7 +37,7 @@ export function buildSpecies(overrides: Partial<Species> = {}): Species {
     callIds: [],
     ...overrides,
   };
-  return { ...buildSearchFields(species), ...species };
+  return { nameRomaji: romanizeReading(species.nameKana), ...species };
 }
 
 export function buildArea(overrides: Partial<Area> = {}): Area {

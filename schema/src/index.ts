@@ -27,7 +27,7 @@ export { isPackPath } from './primitives';
 export { findReferenceProblems, formatReferenceProblem } from './references';
 export type { ReferenceProblem } from './references';
 export { foldPartialRomaji, romanizeKana } from './romaji';
-export { buildSearchFields, hasNonAscii, normalizeSearchText } from './searchKeys';
+export { addSearchFields, hasNonAscii, normalizeSearchText, romanizeReading } from './searchKeys';
 export type { SearchKeys } from './searchKeys';
 export type { Species, SpeciesKind } from './species';
 export { CSV_BYTE_ORDER_MARK, formatCsvRows } from './spreadsheetCsv';

@@ -14,9 +14,9 @@ const searchKeysSchema = z.object({
   ascii: z.string(),
   /** The reading and the family in folded romaji. */
   romaji: z.string(),
-  /** Sort keys, compared by code unit. */
-  gojuonOrder: z.string(),
-  alphabeticalOrder: z.string(),
+  /** The species' index among the pack's species, in each sort order. */
+  gojuonIndex: z.uint32(),
+  alphabeticalIndex: z.uint32(),
 });
 
 export const searchFieldsSchema = z.object({
@@ -26,7 +26,8 @@ export const searchFieldsSchema = z.object({
 });
 
 export type SearchKeys = z.infer<typeof searchKeysSchema>;
-type SearchFields = z.infer<typeof searchFieldsSchema>;
+type SearchFields = Required<z.infer<typeof searchFieldsSchema>>;
+type TextKeys = Pick<SearchKeys, 'japanese' | 'ascii' | 'romaji'>;
 
 interface SpeciesNames {
   nameJa: string;
@@ -69,7 +70,7 @@ export function romanizeReading(nameKana: string): string {
 }
 
 /** As in a dictionary, ー counts as its vowel, and voicing and kana size only break ties. */
-function buildGojuonOrder(reading: string): string {
+function buildGojuonKey(reading: string): string {
   const baseKana = reading
     .normalize('NFD')
     .replace(/[\u3099\u309a ]/g, '')
@@ -100,11 +101,10 @@ function listSuffixesInsideLongVowels(romaji: string): string[] {
   return [...romaji.matchAll(/ou/g)].map(({ index }) => romaji.slice(index + 1));
 }
 
-export function buildSearchFields(species: SpeciesNames): Required<SearchFields> {
+function buildTextKeys(species: SpeciesNames, nameRomaji: string): TextKeys {
   const { nameJa, nameKana, nameEn = '', scientificName, family, familyEn = '' } = species;
   const names = [nameKana, nameJa, nameEn, scientificName].map(normalizeSearchText);
   const families = [family, familyEn].map(normalizeSearchText);
-  const nameRomaji = romanizeReading(nameKana);
   const romaji = nameRomaji.toLowerCase();
   const familyRomaji = (families[0].match(/[ぁ-ゖー]+/g) ?? []).map(romanizeKana);
   const foldedName = foldRomaji(extractAscii(romaji));
@@ -112,16 +112,39 @@ export function buildSearchFields(species: SpeciesNames): Required<SearchFields>
     .map(extractAscii)
     .map(foldRomaji);
   return {
-    nameRomaji,
-    searchKeys: {
-      japanese: joinValues(names.filter(hasNonAscii), families.filter(hasNonAscii)),
-      ascii: joinValues(
-        [...names.map(extractAscii), foldedName],
-        [...families.map(extractAscii), ...otherRomaji],
-      ),
-      romaji: joinValues([foldedName], otherRomaji),
-      gojuonOrder: buildGojuonOrder(names[0]),
-      alphabeticalOrder: normalizeSearchText(nameEn || nameRomaji),
-    },
+    japanese: joinValues(names.filter(hasNonAscii), families.filter(hasNonAscii)),
+    ascii: joinValues(
+      [...names.map(extractAscii), foldedName],
+      [...families.map(extractAscii), ...otherRomaji],
+    ),
+    romaji: joinValues([foldedName], otherRomaji),
   };
+}
+
+/** Maps each key to its index in code unit order. Equal keys share an index. */
+function computeSortIndexes(sortKeys: string[]): number[] {
+  const sortIndexes = new Map([...sortKeys].sort().map((sortKey, index) => [sortKey, index]));
+  return sortKeys.map((sortKey) => sortIndexes.get(sortKey) ?? 0);
+}
+
+/** The sort indexes are relative to `species`, so pass the whole list in one call. */
+export function addSearchFields<Names extends SpeciesNames>(
+  species: readonly Names[],
+): (Names & SearchFields)[] {
+  const romajiNames = species.map(({ nameKana }) => romanizeReading(nameKana));
+  const gojuonIndexes = computeSortIndexes(
+    species.map(({ nameKana }) => buildGojuonKey(normalizeSearchText(nameKana))),
+  );
+  const alphabeticalIndexes = computeSortIndexes(
+    species.map(({ nameEn }, index) => normalizeSearchText(nameEn || romajiNames[index])),
+  );
+  return species.map((record, index) => ({
+    ...record,
+    nameRomaji: romajiNames[index],
+    searchKeys: {
+      ...buildTextKeys(record, romajiNames[index]),
+      gojuonIndex: gojuonIndexes[index],
+      alphabeticalIndex: alphabeticalIndexes[index],
+    },
+  }));
 }

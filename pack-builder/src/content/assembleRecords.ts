@@ -1,6 +1,6 @@
 /** Maps each table row to its pack record, with defaults and derived fields. */
 import {
-  buildSearchFields,
+  addSearchFields,
   DEFAULT_COOLDOWN_MIN,
   DEFAULT_TRIGGER_RSSI,
   PACK_FORMAT_VERSION,
@@ -38,13 +38,14 @@ export function assembleRecords(tables: ContentTables, converted: ConvertedFiles
       sortOrder: values.sortOrder ?? index + 1,
     })),
     points: tables.points.map(({ values }) => ({ ...values, speciesIds: values.speciesIds ?? [] })),
-    species: tables.species.map(({ values }) => ({
-      ...values,
-      ...buildSearchFields(values),
-      areaIds: values.areaIds ?? [],
-      photoIds: listIdsForSpecies(tables.photos, values.id),
-      callIds: listIdsForSpecies(tables.calls, values.id),
-    })),
+    species: addSearchFields(
+      tables.species.map(({ values }) => ({
+        ...values,
+        areaIds: values.areaIds ?? [],
+        photoIds: listIdsForSpecies(tables.photos, values.id),
+        callIds: listIdsForSpecies(tables.calls, values.id),
+      })),
+    ),
     photos: tables.photos.map(({ values }, index) => ({
       ...values,
       ...(converted.photos[index]?.fields ?? PLACEHOLDER_PHOTO),

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { toKatakana } from 'wanakana';
 
 import { foldPartialRomaji, foldRomaji } from '../romaji';
-import { buildSearchFields, normalizeSearchText, romanizeReading } from '../searchKeys';
+import { addSearchFields, normalizeSearchText, romanizeReading } from '../searchKeys';
 
 const PARAMETERS = { seed: 1, numRuns: 500 };
 
@@ -93,17 +93,18 @@ describe('romaji folding', () => {
   });
 });
 
-describe('gojuonOrder', () => {
+describe('gojuonIndex', () => {
   it('sorts as the Japanese collator does', () => {
     const readings =
       'かわせみ がびちょう かっこう かつおどり きじ きし きせきれい ばん はと ぱせり こーひー こおに こいか こげら しゃが しやん しゃんと'.split(
         ' ',
       );
-    const getKey = (nameKana: string) =>
-      buildSearchFields({ nameKana, nameJa: '', scientificName: '', family: '' }).searchKeys
-        .gojuonOrder;
-    expect(readings.toSorted((first, second) => (getKey(first) < getKey(second) ? -1 : 1))).toEqual(
-      readings.toSorted(new Intl.Collator('ja').compare),
+    const sortedReadings = readings.toSorted(new Intl.Collator('ja').compare);
+    const species = addSearchFields(
+      readings.map((nameKana) => ({ nameKana, nameJa: '', scientificName: '', family: '' })),
+    );
+    expect(species.map(({ searchKeys }) => sortedReadings[searchKeys.gojuonIndex])).toEqual(
+      readings,
     );
   });
 });

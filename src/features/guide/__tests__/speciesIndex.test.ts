@@ -1,3 +1,5 @@
+import { addSearchFields } from '@yamabiko/schema';
+
 import { buildSpecies, FIXED_PACK_CONTENT } from '../../../../dev/pack-server';
 import { buildSpeciesIndex, searchSpecies } from '../domain/speciesIndex';
 
@@ -26,11 +28,10 @@ const SPECIES = [
     }),
   ),
 ];
-const SPECIES_WITHOUT_KEYS = SPECIES.map(({ searchKeys, nameRomaji, ...species }) => species);
 
 describe.each([
-  ['precomputed keys', SPECIES],
-  ['no precomputed keys', SPECIES_WITHOUT_KEYS],
+  ['precomputed keys', addSearchFields(SPECIES)],
+  ['no precomputed keys', SPECIES.map(({ nameRomaji, ...species }) => species)],
 ])('with %s', (_name, species) => {
   const index = buildSpeciesIndex(species, 'ja');
   const listMatches = (query: string) => searchSpecies(index, query).map(({ nameJa }) => nameJa);

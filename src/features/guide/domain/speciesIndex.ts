@@ -1,9 +1,9 @@
 /** One guide's species in list order, with a column for each search key. */
-import { buildSearchFields, type SearchKeys, type Species } from '@yamabiko/schema';
+import { addSearchFields, type SearchKeys, type Species } from '@yamabiko/schema';
 
 import type { Language } from '@/i18n';
 
-import { combineRankings, createRowRanking, MATCH_RANKS } from './matchRanking';
+import { MATCH_RANKS, rankRows } from './matchRanking';
 import { type KeySubstring, parseSearchQuery, type SearchKeyName } from './searchQuery';
 import { buildTextColumn, findRowIndexes, mergeRowIndexes, type TextColumn } from './textColumn';
 
@@ -14,30 +14,24 @@ export interface SpeciesIndex {
 
 type KeyedSpecies = Species & { searchKeys: SearchKeys };
 
-const SORT_KEY_NAMES = { ja: 'gojuonOrder', en: 'alphabeticalOrder' } as const;
+const SORT_INDEX_NAMES = { ja: 'gojuonIndex', en: 'alphabeticalIndex' } as const;
 
-function addMissingSearchFields(species: Species): KeyedSpecies {
-  return species.searchKeys
-    ? (species as KeyedSpecies)
-    : { ...species, ...buildSearchFields(species) };
+function hasSearchKeys(species: Species): species is KeyedSpecies {
+  return species.searchKeys !== undefined;
 }
 
-function sortSpecies(species: KeyedSpecies[], language: Language): KeyedSpecies[] {
-  const keyName = SORT_KEY_NAMES[language];
-  const sortKeys = species.map(({ searchKeys }) => searchKeys[keyName]);
-  return species
-    .map((_record, index) => index)
-    .sort((first, second) => {
-      const firstKey = sortKeys[first];
-      const secondKey = sortKeys[second];
-      if (firstKey === secondKey) return 0;
-      return firstKey < secondKey ? -1 : 1;
-    })
-    .map((index) => species[index]);
+/** Each number encodes a sort index and an array index, so the sort calls no comparator. */
+function sortSpecies(species: readonly KeyedSpecies[], language: Language): KeyedSpecies[] {
+  const indexName = SORT_INDEX_NAMES[language];
+  const { length } = species;
+  const entries = species.map(({ searchKeys }, index) => searchKeys[indexName] * length + index);
+  const sortedEntries = new Float64Array(entries).sort();
+  return species.map((_record, index) => species[sortedEntries[index] % length]);
 }
 
 export function buildSpeciesIndex(records: readonly Species[], language: Language): SpeciesIndex {
-  const species = sortSpecies(records.map(addMissingSearchFields), language);
+  const keyedSpecies = records.every(hasSearchKeys) ? records : addSearchFields(records);
+  const species = sortSpecies(keyedSpecies, language);
   const keys = species.map(({ searchKeys }) => searchKeys);
   return {
     species,
@@ -53,9 +47,10 @@ function findMatchingRows(
   { columns }: SpeciesIndex,
   [firstCondition, ...otherConditions]: KeySubstring[][],
 ): number[] {
+  // The literal spelling comes first and has the most rows, so it is merged last.
   let rowIndexes = firstCondition
     .map(({ keyName, text }) => findRowIndexes(columns[keyName], text))
-    .reduce(mergeRowIndexes);
+    .reduceRight((merged, indexes) => mergeRowIndexes(indexes, merged));
   for (const condition of otherConditions) {
     rowIndexes = rowIndexes.filter((rowIndex) =>
       condition.some(({ keyName, text }) => columns[keyName].rows[rowIndex].includes(text)),
@@ -69,12 +64,14 @@ export function searchSpecies(index: SpeciesIndex, queryText: string): readonly 
   const { species, columns } = index;
   const query = parseSearchQuery(queryText);
   if (!query) return species;
-  const rankRow = query.phrases
-    .map(({ keyName, text }) => createRowRanking(columns[keyName].rows, text))
-    .reduce(combineRankings);
+  const rowIndexes = findMatchingRows(index, query.conditions);
+  const ranks = new Uint8Array(species.length).fill(MATCH_RANKS.substring);
+  for (const { keyName, text } of query.phrases)
+    rankRows(columns[keyName], text, rowIndexes, ranks);
   const rankGroups = Object.values(MATCH_RANKS).map((): Species[] => []);
-  findMatchingRows(index, query.conditions).forEach((rowIndex) => {
-    rankGroups[rankRow(rowIndex)].push(species[rowIndex]);
-  });
+  for (let position = 0, { length } = rowIndexes; position < length; position++) {
+    const rowIndex = rowIndexes[position];
+    rankGroups[ranks[rowIndex]].push(species[rowIndex]);
+  }
   return ([] as Species[]).concat(...rankGroups);
 }

@@ -4,36 +4,33 @@ export interface TextColumn {
   rows: readonly string[];
   text: string;
   rowEndOffsets: number[];
-  /** For each block of `text`, the index of the row in which the block starts. */
-  blockRowIndexes: number[];
+  /** For each offset in `text`, the index of its row. */
+  rowIndexesByOffset: Uint16Array | Uint32Array;
 }
-
-/** A block is 128 code units. */
-const BLOCK_SHIFT = 7;
 
 /** Each row must end with a character that no searched substring contains. */
 export function buildTextColumn(rows: readonly string[]): TextColumn {
-  const blockRowIndexes: number[] = [];
-  let blockCount = 0;
+  const text = rows.join('');
+  const rowIndexesByOffset = new (rows.length > 0xffff ? Uint32Array : Uint16Array)(text.length);
   let endOffset = 0;
   const rowEndOffsets = rows.map((row, rowIndex) => {
+    const startOffset = endOffset;
     endOffset += row.length;
-    while (blockCount << BLOCK_SHIFT < endOffset) blockRowIndexes[blockCount++] = rowIndex;
+    rowIndexesByOffset.fill(rowIndex, startOffset, endOffset);
     return endOffset;
   });
-  return { rows, text: rows.join(''), rowEndOffsets, blockRowIndexes };
+  return { rows, text, rowEndOffsets, rowIndexesByOffset };
 }
 
 /** Lists the indexes of the rows that contain `substring`, in ascending order. */
 export function findRowIndexes(
-  { text, rowEndOffsets, blockRowIndexes }: TextColumn,
+  { text, rowEndOffsets, rowIndexesByOffset }: TextColumn,
   substring: string,
 ): number[] {
   const rowIndexes: number[] = [];
   let offset = text.indexOf(substring);
   while (offset !== -1) {
-    let rowIndex = blockRowIndexes[offset >> BLOCK_SHIFT];
-    while (rowEndOffsets[rowIndex] <= offset) rowIndex++;
+    const rowIndex = rowIndexesByOffset[offset];
     rowIndexes.push(rowIndex);
     offset = text.indexOf(substring, rowEndOffsets[rowIndex]);
   }
