@@ -1,9 +1,6 @@
-import {
-  type Area,
-  computeDistanceM,
-  METERS_PER_LATITUDE_DEGREE,
-  parseRouteVertices,
-} from '@yamabiko/schema';
+import { type Area, METERS_PER_LATITUDE_DEGREE, parseRouteVertices } from '@yamabiko/schema';
+
+import { createRouteModel, interpolateCoordinate } from '@/features/walk';
 
 import type { SimulatedPosition } from './deviceStore';
 
@@ -18,26 +15,13 @@ export interface RoutePath {
 }
 
 export function createRoutePath({ routeGeoJson }: Area): RoutePath {
-  const vertices = parseRouteVertices(routeGeoJson);
-  let lengthM = 0;
-  const segments = vertices.slice(1).map((to, index) => {
-    const startM = lengthM;
-    lengthM += computeDistanceM(vertices[index], to);
-    return { from: vertices[index], to, startM, endM: lengthM };
-  });
-
+  const route = createRouteModel(parseRouteVertices(routeGeoJson));
   return {
-    lengthM,
-    getPositionAt(distanceM): SimulatedPosition {
-      const { from, to, startM, endM } =
-        segments.find((segment) => segment.endM > distanceM) ?? segments[segments.length - 1];
-      const fraction = distanceM >= endM ? 1 : (distanceM - startM) / (endM - startM);
-      return {
-        lat: from.lat + (to.lat - from.lat) * fraction,
-        lon: from.lon + (to.lon - from.lon) * fraction,
-        accuracyM: ACCURACY_M,
-      };
-    },
+    lengthM: route.lengthM,
+    getPositionAt: (distanceM) => ({
+      ...interpolateCoordinate(route, distanceM),
+      accuracyM: ACCURACY_M,
+    }),
   };
 }
 

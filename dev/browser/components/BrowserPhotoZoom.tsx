@@ -1,6 +1,8 @@
 /** A photo that fills the window. It zooms by pinch, wheel or double tap, and pans by drag. */
 import { type PointerEvent, type ReactElement, useRef, useState } from 'react';
 
+import { clampValue } from '@/utils';
+
 interface BrowserPhotoZoomProps {
   uri: string;
   /** The zoom resets when the photo is paged out of view. */
@@ -32,7 +34,7 @@ function measureDistance(first: Point, second: Point): number {
 /** Keeps the photo's edge from moving inside the window. */
 function clampOffset(offsetPx: number, photoSizePx: number, windowSizePx: number): number {
   const limitPx = Math.max(0, (photoSizePx - windowSizePx) / 2);
-  return Math.max(-limitPx, Math.min(offsetPx, limitPx));
+  return clampValue(offsetPx, -limitPx, limitPx);
 }
 
 export function BrowserPhotoZoom({
@@ -50,7 +52,7 @@ export function BrowserPhotoZoom({
   /** Scales by `factor`, and moves the part of the photo that is at `source` to `target`. */
   function transformPhoto(factor: number, source: Point, target: Point = source): void {
     setTransform((previous) => {
-      const scale = Math.max(1, Math.min(previous.scale * factor, MAX_SCALE));
+      const scale = clampValue(previous.scale * factor, 1, MAX_SCALE);
       const growth = scale / previous.scale;
       const widthPx = scale * Math.min(innerWidth, innerHeight * aspectRatio);
       return {

@@ -12,6 +12,7 @@ import {
   useLocalizedStrings,
 } from '@/i18n';
 import { ICON_SIZES, RADII, SPACING } from '@/theme';
+import { clampValue } from '@/utils';
 
 import { TargetLink } from './TargetLink';
 import { TargetPhoto } from './TargetPhoto';
@@ -37,7 +38,7 @@ export function GuidanceCard({
   const language = useLanguage();
   const { clock } = useAppServices();
   const spareHeight = useWindowDimensions().height - RESERVED_HEIGHT;
-  const height = Math.min(MAX_PHOTO_HEIGHT, Math.max(MIN_PHOTO_HEIGHT, spareHeight));
+  const height = clampValue(spareHeight, MIN_PHOTO_HEIGHT, MAX_PHOTO_HEIGHT);
   const isToday = dayjs(matchedAtMs).isSame(clock.getTimeMs(), 'day');
   const datePrefix = isToday ? '' : `${formatDate(matchedAtMs, language)} `;
   return (

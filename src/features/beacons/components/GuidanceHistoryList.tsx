@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, Touchable } from '@/components/ui';
+import { InsetLinkRow } from '@/components/InsetLinkRow';
+import { AppText, Icon } from '@/components/ui';
 import { useCatalog } from '@/features/content-pack/ui';
 import { formatTimeOfDay, localizeField, useLanguage, useLocalizedStrings } from '@/i18n';
-import { defineThemedStyles, ICON_SIZES, RADII, SPACING, useThemedStyles } from '@/theme';
+import { ICON_SIZES, RADII, SPACING } from '@/theme';
 
 import { TargetPhoto } from './TargetPhoto';
 import { findGuidanceTarget, type GuidanceDelivery } from '../domain/guidanceDelivery';
@@ -16,7 +17,6 @@ const THUMBNAIL_SIZE = 48;
 
 /** The guidance received on a walk, newest first. It renders nothing until there is some. */
 export function GuidanceHistoryList({ walkId }: { walkId: string }): ReactElement | null {
-  const styles = useThemedStyles(themedStyles);
   const strings = useLocalizedStrings(GUIDANCE_STRINGS);
   const deliveries = useWalkDeliveries(walkId);
   if (deliveries.length === 0) return null;
@@ -34,17 +34,15 @@ export function GuidanceHistoryList({ walkId }: { walkId: string }): ReactElemen
 
 // Memoized, because the map panel renders on every position fix.
 const HistoryRow = memo(function HistoryRow({ id, message, matchedAtMs }: GuidanceDelivery) {
-  const styles = useThemedStyles(themedStyles);
   const navigation = useNavigation();
   const language = useLanguage();
   const target = findGuidanceTarget(useCatalog(), message);
   const title = localizeField(message, 'title', language);
   const timeText = GUIDANCE_STRINGS[language].formatReceivedAt(formatTimeOfDay(matchedAtMs));
   return (
-    <Touchable
-      aria-label={`${title}, ${timeText}`}
+    <InsetLinkRow
+      accessibilityLabel={`${title}, ${timeText}`}
       onPress={() => navigation.navigate('NotificationDetail', { deliveryId: id })}
-      style={styles.row}
     >
       <TargetPhoto isThumbnail target={target} style={styles.thumbnail} />
       <View style={styles.text}>
@@ -56,22 +54,13 @@ const HistoryRow = memo(function HistoryRow({ id, message, matchedAtMs }: Guidan
           </AppText>
         </View>
       </View>
-      <Icon name="chevron-forward" size={ICON_SIZES.inline} color="secondaryText" />
-    </Touchable>
+    </InsetLinkRow>
   );
 });
 
-const themedStyles = defineThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    padding: SPACING.md,
-    borderRadius: RADII.row,
-    backgroundColor: colors.insetBackground,
-  },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADII.control },
   text: { flex: 1, gap: SPACING.xs },
   timeRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-}));
+});

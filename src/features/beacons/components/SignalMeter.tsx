@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ProgressBar } from '@/components/ui';
 import { useLocalizedStrings } from '@/i18n';
 import { type ColorRole, defineThemedStyles, RADII, useThemedStyles } from '@/theme';
+import { clampValue } from '@/utils';
 
 import { CHECK_STRINGS } from '../strings';
 
@@ -17,7 +18,7 @@ interface SignalMeterProps {
 }
 
 function computeFraction(rssi: number): number {
-  return Math.min(1, Math.max(0, (rssi - MIN_RSSI) / (MAX_RSSI - MIN_RSSI)));
+  return clampValue((rssi - MIN_RSSI) / (MAX_RSSI - MIN_RSSI), 0, 1);
 }
 
 /** A bar of the signal strength, with a mark at the trigger. */

@@ -1,4 +1,5 @@
 /** The time and frequency scales of the player. */
+import { clampValue } from '@/utils';
 
 /** A longer call scrolls, so that its notes stay apart. */
 const VISIBLE_DURATION_SEC = 7;
@@ -18,7 +19,7 @@ export function formatCallDuration(durationSec: number): string {
 }
 
 export function clampSeekPosition(positionSec: number, durationSec: number): number {
-  return Math.max(0, Math.min(positionSec, durationSec - END_MARGIN_SEC));
+  return clampValue(positionSec, 0, durationSec - END_MARGIN_SEC);
 }
 
 /**

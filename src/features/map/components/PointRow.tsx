@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, Touchable } from '@/components/ui';
+import { InsetLinkRow } from '@/components/InsetLinkRow';
+import { AppText } from '@/components/ui';
 import {
   computeDistanceAheadM,
   type CoursePoint,
@@ -9,7 +10,7 @@ import {
   type RoutePosition,
 } from '@/features/walk';
 import { localizeField, useLanguage } from '@/i18n';
-import { defineThemedStyles, ICON_SIZES, RADII, SPACING, useThemedStyles } from '@/theme';
+import { SPACING } from '@/theme';
 
 import { PointNumber } from './PointNumber';
 import { MAP_STRINGS } from '../strings';
@@ -22,17 +23,15 @@ interface PointRowProps {
 }
 
 export function PointRow({ point, position, onPress }: PointRowProps): ReactElement {
-  const styles = useThemedStyles(themedStyles);
   const language = useLanguage();
   const title = localizeField(point, 'title', language);
   const distanceM = position ? computeDistanceAheadM(point, position) : point.offsetsM[0];
   const distanceText =
     distanceM === null ? MAP_STRINGS[language].passed : formatDistance(distanceM);
   return (
-    <Touchable
-      aria-label={`${point.number}. ${title}, ${distanceText}`}
+    <InsetLinkRow
+      accessibilityLabel={`${point.number}. ${title}, ${distanceText}`}
       onPress={() => onPress(point.id)}
-      style={styles.row}
     >
       <PointNumber number={point.number} size={28} />
       <View style={styles.text}>
@@ -48,20 +47,11 @@ export function PointRow({ point, position, onPress }: PointRowProps): ReactElem
           {distanceText}
         </AppText>
       </View>
-      <Icon name="chevron-forward" size={ICON_SIZES.inline} color="secondaryText" />
-    </Touchable>
+    </InsetLinkRow>
   );
 }
 
-const themedStyles = defineThemedStyles(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    padding: SPACING.md,
-    borderRadius: RADII.row,
-    backgroundColor: colors.insetBackground,
-  },
+const styles = StyleSheet.create({
   text: {
     flex: 1,
     flexDirection: 'row',
@@ -70,4 +60,4 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     columnGap: SPACING.sm,
   },
   names: { flexGrow: 1, flexBasis: 120 },
-}));
+});

@@ -7,6 +7,7 @@ import {
   listCellsWithin,
   type RouteModel,
 } from '@/features/walk';
+import { clampValue } from '@/utils';
 
 export type RouteShape = 'oneWay' | 'loop' | 'outAndBack';
 
@@ -21,8 +22,8 @@ export function isOutsideArea(
   position: Coordinate,
 ): boolean {
   const nearestInside = {
-    lat: Math.min(north, Math.max(south, position.lat)),
-    lon: Math.min(east, Math.max(west, position.lon)),
+    lat: clampValue(position.lat, south, north),
+    lon: clampValue(position.lon, west, east),
   };
   return computeDistanceM(position, nearestInside) > OUTSIDE_AREA_THRESHOLD_M;
 }

@@ -6,6 +6,7 @@ export type { ElevationProfile } from './domain/elevationProfile';
 export { computeDistanceAheadM } from './domain/routeProgress';
 export {
   computeBearingDeg,
+  createRouteModel,
   getCellOffsetM,
   getRemainingM,
   getStartPosition,

@@ -1,3 +1,5 @@
+import { clampValue } from '@/utils';
+
 import { CELL_LENGTH_M, findInterval, type RouteModel, type RoutePosition } from './routeModel';
 
 /** Each array has one entry for each cell of the route. */
@@ -48,7 +50,7 @@ export function buildElevationProfile(route: RouteModel): ElevationProfile | nul
 }
 
 function interpolateCellValue(values: readonly number[], offsetM: number): number {
-  const cellPosition = Math.min(values.length - 1, Math.max(0, offsetM / CELL_LENGTH_M));
+  const cellPosition = clampValue(offsetM / CELL_LENGTH_M, 0, values.length - 1);
   const startValue = values[Math.floor(cellPosition)];
   return startValue + (values[Math.ceil(cellPosition)] - startValue) * (cellPosition % 1);
 }

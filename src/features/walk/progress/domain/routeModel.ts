@@ -8,6 +8,8 @@ import {
   type RouteVertex,
 } from '@yamabiko/schema';
 
+import { clampValue } from '@/utils';
+
 export const CELL_LENGTH_M = 5;
 
 /** 1 is the order of the route's vertices, and -1 is the reverse. */
@@ -44,7 +46,7 @@ export function findInterval(
   }
   const lengthM = offsetsM[endIndex] - offsetsM[startIndex];
   const fraction = lengthM > 0 ? (offsetM - offsetsM[startIndex]) / lengthM : 0;
-  return { startIndex, fraction: Math.min(1, Math.max(0, fraction)) };
+  return { startIndex, fraction: clampValue(fraction, 0, 1) };
 }
 
 export function interpolateCoordinate(route: RouteLine, offsetM: number): Coordinate {

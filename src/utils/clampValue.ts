@@ -1,0 +1,4 @@
+/** Returns `minimum` when it exceeds `maximum`. */
+export function clampValue(value: number, minimum: number, maximum: number): number {
+  return Math.max(minimum, Math.min(value, maximum));
+}
