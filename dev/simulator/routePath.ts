@@ -8,7 +8,7 @@ const ACCURACY_M = 8;
 const START_DISTANCE_M = 30;
 const OUTSIDE_DISTANCE_M = 10_000;
 
-export interface RoutePath {
+interface RoutePath {
   lengthM: number;
   /** `distanceM` is measured from the start of the route, and is clamped to its length. */
   getPositionAt(distanceM: number): SimulatedPosition;

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { formatIssues } from './formatIssues';
 
-export interface ServerConfig {
+interface ServerConfig {
   databaseUrl: string;
   packDirectory: string;
   host: string;

@@ -1,4 +1,3 @@
 export { createServer } from './createServer';
-export type { ServerOptions } from './createServer';
 export { migrateDatabase } from './database/migrateDatabase';
 export { getErrorMessage } from './getErrorMessage';

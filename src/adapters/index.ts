@@ -6,14 +6,12 @@ export type { AudioPlayer, Sound, SoundStatus } from './audioPlayer';
 export type { BackgroundTaskScheduler } from './backgroundTaskScheduler';
 export type { BeaconAdvertisement, BeaconScanner, BluetoothRadioState } from './beaconScanner';
 export type { Clock } from './clock';
-export type { CryptoProvider } from './cryptoProvider';
 export type { Database, SqlValue } from './database';
 export type { DatePickerProps } from './datePicker';
 export type { CsvFile, FileExporter } from './fileExporter';
 export { HttpTransportError } from './httpClient';
 export type { HttpClient, HttpRequest, HttpResponse } from './httpClient';
 export type { KeyValueStore } from './keyValueStore';
-export type { LocaleProvider } from './localeProvider';
 export type { ForegroundServiceText, LocationFix, LocationProvider } from './locationProvider';
 export type {
   CameraRequest,

@@ -15,7 +15,7 @@ export interface MapLine {
 /** Every field is a primitive, so that a renderer can skip a marker that has not changed. */
 export interface MapMarker extends Coordinate {
   id: string;
-  /** A callout stands above its coordinate. The other shapes are centred on it. */
+  /** A callout is drawn above its coordinate. The other shapes are centred on it. */
   shape: 'arrow' | 'callout' | 'beacon' | 'cluster' | 'point' | 'selectedPoint' | 'position';
   label?: string;
   /** Absent on a decorative marker. */
@@ -67,7 +67,7 @@ export interface MapScene {
 export interface MapRendererProps {
   scene: MapScene;
   onMarkerPress(markerId: string): void;
-  /** Called when the camera comes to rest, whatever moved it. */
+  /** Called when the camera becomes idle, whatever moved it. */
   onCameraChange(camera: MapCamera): void;
   onUserPan(): void;
 }

@@ -4,7 +4,6 @@ import { defineStrings } from './localizedStrings';
 export const COMMON_STRINGS = defineStrings({
   en: {
     appName: 'Yamabiko',
-    home: 'Home',
     birds: 'Birds',
     plants: 'Plants',
     walkingMaps: 'Walking Maps',
@@ -23,7 +22,6 @@ export const COMMON_STRINGS = defineStrings({
   },
   ja: {
     appName: 'やまびこ',
-    home: 'ホーム',
     birds: '野鳥',
     plants: '植物',
     walkingMaps: '散策マップ',

@@ -10,4 +10,3 @@ export {
   formatTimeOfDay,
 } from './formatters';
 export { defineStrings, localizeField, useLanguage, useLocalizedStrings } from './localizedStrings';
-export type { LocalizedStrings } from './localizedStrings';

@@ -1,6 +1,6 @@
 import { type Language, usePreference } from '@/preferences';
 
-export type LocalizedStrings<Strings> = Record<Language, Strings>;
+type LocalizedStrings<Strings> = Record<Language, Strings>;
 
 /** English defines the shape, so a missing translation is a type error. */
 export function defineStrings<Strings>(strings: {

@@ -1,3 +1,3 @@
 export { createPreferencesService } from './preferencesService';
-export type { Language, Preferences, PreferencesService } from './preferencesService';
+export type { Language, PreferencesService } from './preferencesService';
 export { usePreference } from './usePreference';

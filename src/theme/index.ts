@@ -1,4 +1,4 @@
-export type { ColorRole, ColorTokens } from './colors';
+export type { ColorRole } from './colors';
 export { useMapColors } from './mapColors';
 export type { MapColors } from './mapColors';
 export {

@@ -8,7 +8,7 @@ export interface DesignTokens {
   colors: ColorTokens;
 }
 
-export type ThemedStyles<Styles> = Record<DesignTokens['scheme'], Styles>;
+type ThemedStyles<Styles> = Record<DesignTokens['scheme'], Styles>;
 
 const LIGHT_TOKENS: DesignTokens = { scheme: 'light', colors: LIGHT_COLORS };
 const DARK_TOKENS: DesignTokens = { scheme: 'dark', colors: DARK_COLORS };

@@ -29,13 +29,13 @@ export interface ReplayOptions {
   noiseM?: number;
   /** The time constant of the noise. With 0, the errors of consecutive fixes are independent. */
   correlationSec?: number;
-  /** The number of 10-minute rests, at random places. */
+  /** The number of 10-minute rests, at random route offsets. */
   restCount?: number;
   fixIntervalSec?: number;
   speedMPerSec?: number;
 }
 
-export interface ReplayFix extends LocationFix {
+interface ReplayFix extends LocationFix {
   truth: RoutePosition;
 }
 
@@ -105,7 +105,7 @@ export function generateFixes(
     });
 }
 
-/** `accurateFraction` is the share of fixes whose distance left is within 50 m of the truth. */
+/** `accurateFraction` is the fraction of fixes whose distance left is within 50 m of the truth. */
 export function replayFixes(
   route: RouteModel,
   fixes: readonly ReplayFix[],

@@ -88,8 +88,8 @@ defineScenario(
       content: { ...FIXED_PACK_CONTENT, points, species: remainingSpecies },
     });
     let resumeDownload;
-    const downloadGate = new Promise((resolve) => (resumeDownload = resolve));
-    await page.route('**/pack/**/*.zip', (route) => downloadGate.then(() => route.continue()));
+    const resumePromise = new Promise((resolve) => (resumeDownload = resolve));
+    await page.route('**/pack/**/*.zip', (route) => resumePromise.then(() => route.continue()));
     await page.reload();
     await pressButton(page, /^(Update|更新)$/);
     await openSpecies(page, sparseBird);

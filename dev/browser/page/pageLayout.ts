@@ -2,7 +2,7 @@
  * `wide` draws a phone beside the panel; `embedded` is the app in that phone's iframe; `full` is
  * the app in the whole window, with the panel folded.
  */
-export type PageLayout = 'wide' | 'embedded' | 'full';
+type PageLayout = 'wide' | 'embedded' | 'full';
 
 const WIDE_WINDOW_QUERY = '(min-width: 860px) and (min-height: 500px)';
 

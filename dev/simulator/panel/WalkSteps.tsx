@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText, Icon } from '@/components/ui';
 import { defineThemedStyles, ICON_SIZES, RADII, SPACING, useThemedStyles } from '@/theme';
 
-export interface WalkStep {
+interface WalkStep {
   title: string;
   instruction: string;
   isDone: boolean;

@@ -9,15 +9,15 @@ const SCENERY_SOURCES = {
   plant: require('../../../assets/artwork/plant.webp'),
 } satisfies Record<string, ImageRequireSource>;
 
-export type SceneryName = keyof typeof SCENERY_SOURCES;
+type SceneryName = keyof typeof SCENERY_SOURCES;
 
 interface SceneryProps {
   name: SceneryName;
-  /** Sets the box; the picture has no intrinsic size. */
+  /** Sets the box; the image has no intrinsic size. */
   style?: StyleProp<ViewStyle>;
 }
 
-/** An opaque picture, cropped around its centre to cover its box. */
+/** An opaque image, cropped around its centre to cover its box. */
 export function Scenery({ name, style }: SceneryProps): ReactElement {
   return <DecorativeImage source={SCENERY_SOURCES[name]} style={style} />;
 }

@@ -2,4 +2,3 @@ export { Illustration } from './Illustration';
 export type { IllustrationName } from './Illustration';
 export { Logo } from './Logo';
 export { Scenery } from './Scenery';
-export type { SceneryName } from './Scenery';

@@ -1,7 +1,6 @@
 export { getHabitatName, getSpeciesName } from './domain/displayNames';
 export { createPackCatalog } from './domain/packCatalog';
 export type { PackCatalog } from './domain/packCatalog';
-export { getPackStatus } from './domain/packStatus';
 export { listSpeciesInSeason } from './domain/season';
 export { createContentPackService } from './services/contentPackService';
 export type { ContentPackService } from './services/contentPackService';

@@ -29,7 +29,7 @@ interface GuidanceCardProps {
   target: GuidanceTarget | undefined;
 }
 
-/** One message, with the picture and name of its target and the button that opens it. */
+/** One message, with the photo and name of its target and the button that opens it. */
 export function GuidanceCard({
   delivery: { message, matchedAtMs },
   target,
@@ -37,8 +37,8 @@ export function GuidanceCard({
   const strings = useLocalizedStrings(GUIDANCE_STRINGS);
   const language = useLanguage();
   const { clock } = useAppServices();
-  const spareHeight = useWindowDimensions().height - RESERVED_HEIGHT;
-  const height = clampValue(spareHeight, MIN_PHOTO_HEIGHT, MAX_PHOTO_HEIGHT);
+  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const height = clampValue(availableHeight, MIN_PHOTO_HEIGHT, MAX_PHOTO_HEIGHT);
   const isToday = dayjs(matchedAtMs).isSame(clock.getTimeMs(), 'day');
   const datePrefix = isToday ? '' : `${formatDate(matchedAtMs, language)} `;
   return (

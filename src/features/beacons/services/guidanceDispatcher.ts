@@ -19,7 +19,7 @@ import { evaluateCooldown } from '../domain/beaconRules';
 import type { GuidanceDelivery } from '../domain/guidanceDelivery';
 import type { MonitoredBeacon } from '../domain/monitoring';
 
-/** After this time the walker has moved on, and an alert with directions would mislead. */
+/** After this time the walker has passed the beacon, and an alert with directions would mislead. */
 const MAX_ALERT_DELAY_MS = 5 * MS_PER_MINUTE;
 
 export interface GuidanceState {

@@ -8,7 +8,8 @@ import { useAppServices } from '@/context';
 import { useLocalizedStrings } from '@/i18n';
 import { MIN_TOUCH_TARGET, useDesignTokens } from '@/theme';
 
-import { FrequencyAxis, Spectrogram } from './Spectrogram';
+import { FrequencyAxis } from './FrequencyAxis';
+import { Spectrogram } from './Spectrogram';
 import { formatCallDuration, formatPosition } from '../domain/timeline';
 import { usePlayheadPosition } from '../hooks/usePlayheadPosition';
 import { CALL_STRINGS } from '../strings';

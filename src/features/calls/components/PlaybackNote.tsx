@@ -9,7 +9,7 @@ import { SPACING } from '@/theme';
 
 import { CALL_STRINGS } from '../strings';
 
-/** The field manners, or the silent-mode hint once a call may have been muted. */
+/** The request to keep the volume low, or the silent-mode hint once a call may have been muted. */
 export function PlaybackNote(): ReactElement {
   const strings = useLocalizedStrings(CALL_STRINGS);
   const hint = useStore(useAppServices().callPlayer.store, (state) => state.silentModeHint);

@@ -2,16 +2,13 @@ import { Image } from 'expo-image';
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui';
 import { useMediaUri } from '@/features/content-pack/ui';
-import { defineThemedStyles, RADII, SPACING, TEXT_STYLES, useThemedStyles } from '@/theme';
+import { defineThemedStyles, RADII, useThemedStyles } from '@/theme';
 
-import { getVisibleWindow, listFrequencyTicksKhz } from '../domain/timeline';
+import { getVisibleWindow } from '../domain/timeline';
 
-const PANEL_HEIGHT = 112;
+export const PANEL_HEIGHT = 112;
 const PLAYHEAD_WIDTH = 2;
-const UNIT_LABEL = 'kHz';
-const TICK_LABEL_HEIGHT = TEXT_STYLES.caption.lineHeight;
 
 interface SpectrogramProps {
   localPath: string;
@@ -77,23 +74,6 @@ export function Spectrogram({
   );
 }
 
-/** Stands to the left of `Spectrogram`. The unit takes the position of 0. */
-export function FrequencyAxis({ maxFrequencyHz }: { maxFrequencyHz: number }): ReactElement {
-  const styles = useThemedStyles(themedStyles);
-  return (
-    <View aria-hidden style={styles.axis}>
-      {[...listFrequencyTicksKhz(maxFrequencyHz), UNIT_LABEL].map((label) => (
-        <View key={label} style={styles.tick}>
-          <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
-            {label}
-          </AppText>
-          <View style={label === UNIT_LABEL ? styles.thumbClearance : styles.tickMark} />
-        </View>
-      ))}
-    </View>
-  );
-}
-
 const themedStyles = defineThemedStyles(({ colors }) => ({
   panel: {
     height: PANEL_HEIGHT,
@@ -112,14 +92,4 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     height: PANEL_HEIGHT,
     backgroundColor: colors.onPhoto,
   },
-  axis: {
-    height: PANEL_HEIGHT + TICK_LABEL_HEIGHT - 1,
-    marginTop: (1 - TICK_LABEL_HEIGHT) / 2,
-    marginLeft: -SPACING.xs,
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-  },
-  tick: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs / 2 },
-  thumbClearance: { width: SPACING.sm },
-  tickMark: { width: SPACING.xs, height: 1, backgroundColor: colors.secondaryText },
 }));

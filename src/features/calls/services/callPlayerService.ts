@@ -118,7 +118,7 @@ export function createCallPlayerService(dependencies: CallPlayerDependencies): C
     });
   }
 
-  /** Selects `call` and returns its playback, or null when its screen is not in front. */
+  /** Selects `call` and returns its playback, or null when its screen is not in the foreground. */
   function loadCall(call: Call): CallPlayback | null {
     const { catalog } = contentPack.store.getState();
     const { selectedCall, playbackRate } = store.getState();

@@ -60,9 +60,9 @@ describe('update check', () => {
 test.each([
   ['are gone', (files) => files.clear()],
   ['were truncated', (files) => files.forEach((_bytes, path) => files.set(path, new Uint8Array()))],
-])('a pack whose files %s goes back to none and downloads in full', async (_name, damageFiles) => {
+])('a pack whose files %s goes back to none and downloads in full', async (_name, corruptFiles) => {
   const { device } = await prepareUpdate();
-  damageFiles(device.packFileStore.files);
+  corruptFiles(device.packFileStore.files);
   const { contentPack } = await device.launchApp();
   expect([getStatus(contentPack), device.packFileStore.files.size]).toEqual(['none', 0]);
   await contentPack.downloadPack();

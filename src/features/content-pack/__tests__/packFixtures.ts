@@ -1,7 +1,6 @@
 /** Packs with one part for the documents and one for each photo, and assertions on a device. */
 import { createHash } from 'node:crypto';
 
-import { getPackStatus } from '..';
 import {
   buildPackFiles,
   buildPhoto,
@@ -10,6 +9,7 @@ import {
   FIXED_PACK_CONTENT,
 } from '../../../../dev/pack-server';
 import { FakeDevice } from '../../../../test/fakes';
+import { getPackStatus } from '../domain/packStatus';
 
 export function buildContent(photoIds) {
   return {

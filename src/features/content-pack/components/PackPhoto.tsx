@@ -19,7 +19,7 @@ interface PackPhotoProps {
 
 const FADE_DURATION_MS = 150;
 
-/** A decorative picture from the pack that covers its box. */
+/** A decorative photo from the pack that covers its box. */
 export function PackPhoto({
   photoId,
   isThumbnail = false,
@@ -56,7 +56,7 @@ interface SpeciesPhotoProps extends Pick<PackPhotoProps, 'isThumbnail' | 'style'
   species: Pick<Species, 'kind' | 'photoIds'>;
 }
 
-/** The first picture of a species, as a thumbnail by default. */
+/** The first photo of a species, as a thumbnail by default. */
 export function SpeciesPhoto({
   species,
   isThumbnail = true,

@@ -16,7 +16,7 @@ interface SpeciesStripProps {
   parentPadding?: number;
 }
 
-/** A horizontal list of species pictures that open Species Detail. */
+/** A horizontal list of species photos that open Species Detail. */
 export function SpeciesStrip({
   species,
   parentPadding = SPACING.lg,

@@ -40,7 +40,7 @@ export async function installPack(
 
   async function handleStagingFailure(error: unknown): Promise<never> {
     const reason = getFailureReason(error);
-    // A staged document may have been damaged on disk, and would then fail every retry.
+    // A staged document may have been corrupted on disk, and would then fail every retry.
     if (reason === 'invalidContent') await deleteStagedParts(appDatabase);
     // iOS reports a full disk during a download only as localized text.
     if (reason === 'storage' || reason === 'connection')

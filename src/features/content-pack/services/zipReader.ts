@@ -5,7 +5,7 @@ import JSZip, { type ZipEntry } from 'jszip/dist/jszip.js';
 import type { TimeSlicer } from './timeSlicer';
 import { PackInstallError } from '../domain/packInstallError';
 
-export interface ArchiveEntry {
+interface ArchiveEntry {
   /** As the archive stores it, so it may leave the pack. */
   path: string;
   /** The declared size, which `readBytes` enforces. */

@@ -25,7 +25,7 @@ export function GuideTile({ kind }: { kind: SpeciesKind }): ReactElement {
   const language = useLanguage();
   const strings = HOME_STRINGS[language];
   const species = useCatalog()?.listSpecies(kind);
-  const picturedSpecies = species?.find(hasPhoto);
+  const coverSpecies = species?.find(hasPhoto);
   const { screen, icon, edgeColor } = GUIDE_TILES[kind];
   return (
     <HomeTile
@@ -34,9 +34,9 @@ export function GuideTile({ kind }: { kind: SpeciesKind }): ReactElement {
       icon={icon}
       edgeColor={edgeColor}
       picture={
-        picturedSpecies ? (
+        coverSpecies ? (
           <SpeciesPhoto
-            species={picturedSpecies}
+            species={coverSpecies}
             isThumbnail={false}
             style={StyleSheet.absoluteFill}
           />

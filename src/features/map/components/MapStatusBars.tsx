@@ -11,7 +11,7 @@ import { COMMON_STRINGS, useLanguage } from '@/i18n';
 
 import { MAP_STRINGS } from '../strings';
 
-/** The bars under the header. With large text they scroll, so that the map keeps some room. */
+/** The bars under the header. With large text they scroll, so that the map stays visible. */
 export function MapStatusBars({ area }: { area: Area }): ReactElement {
   const navigation = useNavigation();
   const language = useLanguage();

@@ -9,7 +9,7 @@ import {
 } from '@/features/walk';
 import { clampValue } from '@/utils';
 
-export type RouteShape = 'oneWay' | 'loop' | 'outAndBack';
+type RouteShape = 'oneWay' | 'loop' | 'outAndBack';
 
 const OUTSIDE_AREA_THRESHOLD_M = 5000;
 const CLOSED_ROUTE_THRESHOLD_M = 50;

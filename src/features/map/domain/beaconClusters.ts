@@ -9,7 +9,7 @@ import { computeMetersPerDp, MAX_ZOOM } from './mapCamera';
 import { buildMarker } from './sceneMarkers';
 import { MAP_STRINGS } from '../strings';
 
-export type BeaconIndex = Supercluster<{ cluster: false; beaconIndex: number }>;
+type BeaconIndex = Supercluster<{ cluster: false; beaconIndex: number }>;
 
 export interface BeaconSpot {
   marker: MapMarker;
@@ -18,7 +18,7 @@ export interface BeaconSpot {
 }
 
 const CLUSTER_OPTIONS = { radius: 48, extent: 256, maxZoom: MAX_ZOOM - 1 };
-/** A point's marker this near would cover the spot. */
+/** A point's marker this near would cover the beacon's marker. */
 const OVERLAP_DISTANCE_DP = 22;
 const WORLD_BOUNDS: BoundingBox = [-180, -90, 180, 90];
 

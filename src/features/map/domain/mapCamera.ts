@@ -26,9 +26,9 @@ export const MAX_ZOOM = 20;
 const MIN_ZOOM = 5;
 const MAX_FIT_ZOOM = 18;
 const TILE_SIZE_DP = 256;
-/** Room on each side for markers and callouts. */
+/** Padding on each side for markers and callouts. */
 const FIT_PADDING_DP = 58;
-/** Further room at the bottom for the scale bar and the attribution. */
+/** Further padding at the bottom for the scale bar and the attribution. */
 const LEGEND_PADDING_DP = 20;
 const MIN_FIT_SIZE_DP = 80;
 const MAX_SCALE_BAR_WIDTH_DP = 90;
@@ -59,7 +59,7 @@ export function computeFitCamera(
   };
 }
 
-/** Zooming out stops where the tiles do, unless the whole route needs more room. */
+/** Zooming out stops where the tiles do, unless the whole route needs a lower zoom. */
 export function computeMinZoom(tiles: TileSet | null, fitZoom: number): number {
   return Math.min(tiles?.minZoom ?? MIN_ZOOM, Math.floor(fitZoom));
 }

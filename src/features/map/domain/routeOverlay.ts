@@ -29,7 +29,7 @@ const ARROW_RADIUS_DP = 6;
 
 /**
  * Where a route retraces itself, the walked and the remaining part overlap. The shorter one is drawn
- * on top, so the way out turns grey behind the walker and the way back is in colour ahead.
+ * on top, so the outbound leg is grey behind the walker and the return leg is in colour ahead.
  */
 function isWalkedPartOnTop(route: RouteModel, position: RoutePosition): boolean {
   return getRemainingM(route, position) > route.lengthM / 2;

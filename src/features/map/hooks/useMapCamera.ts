@@ -16,7 +16,7 @@ interface MapCameraOptions {
 }
 
 export interface MapCameraState {
-  /** Where the camera last came to rest. */
+  /** The camera when it last became idle. */
   camera: MapCamera;
   cameraRequest: CameraRequest;
   fitZoom: number;

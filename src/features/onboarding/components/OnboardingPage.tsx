@@ -10,7 +10,7 @@ import { defineThemedStyles, RADII, SPACING, useThemedStyles } from '@/theme';
 import { ONBOARDING_STRINGS } from '../strings';
 
 const STEP_NAMES = ['welcome', ...PERMISSION_NAMES] satisfies IllustrationName[];
-/** In a lower window, the picture and the spacing shrink to keep the buttons in view. */
+/** In a lower window, the illustration and the spacing shrink to keep the buttons in view. */
 const MIN_REGULAR_HEIGHT = 740;
 
 interface OnboardingPageProps {

@@ -6,9 +6,9 @@ import { AppText, Icon, type IconName, Touchable } from '@/components/ui';
 import { defineThemedStyles, RADII, SHADOWS, SPACING, useThemedStyles } from '@/theme';
 
 const ICON_FRAME_SIZE = 36;
-/** In a narrower window, or with larger text, the text needs the icon's room. */
+/** In a narrower window, or with larger text, the text needs the icon's width. */
 const MIN_WIDTH_WITH_ICON = 340;
-/** Fits the longest word of a label. With less room, a wrapping row moves its control below. */
+/** Fits the longest word of a label. With less width, a wrapping row moves its control below. */
 const MIN_TEXT_WIDTH = 115;
 
 export interface RowContentProps {

@@ -70,6 +70,6 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
   failure: { paddingHorizontal: SPACING.wide },
   // The enlargement moves the blur's faded edge out of the frame.
   backdrop: { opacity: 0.55, transform: [{ scale: 1.5 }] },
-  // An image with transparency is drawn for a light ground. Before the load, white would flash.
+  // An image with transparency assumes a light background. Before the load, white would flash.
   paper: { backgroundColor: colors.onPhoto },
 }));

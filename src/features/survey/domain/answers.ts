@@ -8,7 +8,7 @@ import {
 
 /** Answers by item id. */
 export type SurveyAnswers = Record<string, SurveyAnswer>;
-export type AnswerProblem = 'required' | 'ratingOutOfRange' | 'textTooLong';
+type AnswerProblem = 'required' | 'ratingOutOfRange' | 'textTooLong';
 
 /** An empty selection and blank text are `null`. */
 export function normalizeAnswer(answer: SurveyAnswer): SurveyAnswer {

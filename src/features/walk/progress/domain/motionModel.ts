@@ -27,7 +27,7 @@ const MIN_GAP_BACKTRACK_WEIGHT = 1e-4;
 const MIN_GAP_SPREAD_M = 30;
 
 const REVERSE_START_WEIGHT = 1e-3;
-/** Where a route passes a place twice, a walk more probably starts on the earlier pass. */
+/** Where a route passes a position twice, a walk more probably starts on the earlier pass. */
 const LATE_START_WEIGHT = 1e-2;
 /** A walk is unlikely to start with less than this left. */
 const MIN_START_REMAINING_M = 150;

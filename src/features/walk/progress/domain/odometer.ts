@@ -7,7 +7,7 @@ import { getCellOffsetM, type RouteModel, type RoutePosition } from './routeMode
 
 export interface Odometer {
   walkedM: number;
-  /** The place that `walkedM` has been counted to. `position` is null off the route. */
+  /** The coordinate that `walkedM` has been counted to. `position` is null off the route. */
   anchor: { coordinate: Coordinate; timestampMs: number; position: RoutePosition | null } | null;
 }
 

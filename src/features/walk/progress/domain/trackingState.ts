@@ -13,7 +13,7 @@ import {
   type RoutePosition,
 } from './routeModel';
 
-/** The way from a fix to the nearest part of the route. */
+/** The vector from a fix to the nearest part of the route. */
 export interface RouteVector {
   distanceM: number;
   bearingDeg: number;
