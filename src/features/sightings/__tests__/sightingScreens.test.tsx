@@ -99,6 +99,19 @@ describe('the form', () => {
     expect(await services.sightings.listSightings()).toEqual([]);
   });
 
+  test('returns to an unsaved form to ask, when a screen above it would close it', async () => {
+    await openNewForm();
+    await typeText('Note', 'Unsaved');
+    await performAction(() =>
+      services.notifications.setPendingTarget({ screen: 'NotificationDetail', deliveryId: 'd1' }),
+    );
+    await pressControl('Open Walking Maps');
+    await pressControl('Discard');
+
+    expect(screen.queryByLabelText('Note')).toBeNull();
+    expect(screen.getByLabelText(/^Pond Loop/)).toBeOnTheScreen();
+  });
+
   test('saves what was entered although the pack is removed meanwhile', async () => {
     await openNewForm();
     await typeText('Note', 'Entered earlier');

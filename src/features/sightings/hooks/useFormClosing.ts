@@ -1,4 +1,10 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  type NavigationAction,
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 /** The saved form absorbs the second tap of a double tap, which would otherwise reopen it. */
@@ -19,8 +25,16 @@ export function useFormClosing({
   isSaved: boolean;
 }): FormClosing {
   const navigation = useNavigation();
+  const { key: routeKey } = useRoute();
   const [deferredAction, setDeferredAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isDirty && !isSaved, ({ data }) => setDeferredAction(data.action));
+  useEffect(() => {
+    if (!deferredAction) return;
+    // A notification can open screens above the form, and they would hide the question.
+    const routes = navigation.getState()?.routes ?? [];
+    const coveringRouteCount = routes.length - 1 - routes.findIndex(({ key }) => key === routeKey);
+    if (coveringRouteCount > 0) navigation.dispatch(StackActions.pop(coveringRouteCount));
+  }, [deferredAction, navigation, routeKey]);
   useEffect(() => {
     if (!isSaved) return undefined;
     const timer = setTimeout(navigation.goBack, CLOSE_DELAY_MS);
