@@ -45,6 +45,9 @@ interface CallPlayerDependencies extends PlaybackDependencies, Pick<AppAdapters,
   preferences: PreferencesService;
 }
 
+/** Long enough to read a `possible` hint, after which the field manners return. */
+const HINT_DURATION_MS = 8000;
+
 const STOPPED_STATE = { isPlaying: false, positionSec: 0, silentModeHint: 'none' } as const;
 const INITIAL_STATE: CallPlayerState = {
   ...STOPPED_STATE,
@@ -54,12 +57,13 @@ const INITIAL_STATE: CallPlayerState = {
 };
 
 export function createCallPlayerService(dependencies: CallPlayerDependencies): CallPlayerService {
-  const { appLifecycle, contentPack, preferences } = dependencies;
+  const { appLifecycle, clock, contentPack, preferences } = dependencies;
   const store = createStore(() => INITIAL_STATE);
   let currentVisit: { calls: readonly Call[] } | null = null;
   let playback: CallPlayback | null = null;
   /** Loaded ahead, because visitors usually go down the list. It receives no command. */
   let nextClip: { call: Call; playback: CallPlayback } | null = null;
+  let cancelHintTimeout: Unsubscribe | undefined;
 
   function releaseNextClip(): void {
     nextClip?.playback.release();
@@ -67,6 +71,7 @@ export function createCallPlayerService(dependencies: CallPlayerDependencies): C
   }
 
   function stopPlayback(): void {
+    cancelHintTimeout?.();
     releaseNextClip();
     playback?.release();
     playback = null;
@@ -86,8 +91,14 @@ export function createCallPlayerService(dependencies: CallPlayerDependencies): C
   }
 
   function replaceHint(currentHint: SilentModeHint, nextHint: SilentModeHint): void {
-    if (store.getState().silentModeHint === currentHint)
-      store.setState({ silentModeHint: nextHint });
+    if (store.getState().silentModeHint !== currentHint) return;
+    store.setState({ silentModeHint: nextHint });
+    cancelHintTimeout?.();
+    if (nextHint === 'possible')
+      cancelHintTimeout = clock.scheduleTimeout(
+        () => replaceHint('possible', 'none'),
+        HINT_DURATION_MS,
+      );
   }
 
   function preloadNextClip(currentCall: Call, catalog: PackCatalog): void {
