@@ -1,4 +1,4 @@
-export { getHabitatName, getSpeciesName } from './domain/displayNames';
+export { getHabitatName, getRomanizedName, getSpeciesName } from './domain/displayNames';
 export { createPackCatalog } from './domain/packCatalog';
 export type { PackCatalog } from './domain/packCatalog';
 export { listSpeciesInSeason } from './domain/season';

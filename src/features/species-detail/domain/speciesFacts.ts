@@ -1,7 +1,7 @@
 /** The text that Species Detail derives from pack records. */
 import type { Photo, Species } from '@yamabiko/schema';
 
-import { getSpeciesName } from '@/features/content-pack';
+import { getRomanizedName, getSpeciesName } from '@/features/content-pack';
 import { formatMonth, type Language, localizeField } from '@/i18n';
 
 import { SPECIES_DETAIL_STRINGS } from '../strings';
@@ -39,8 +39,8 @@ export function formatSize({ kind, sizeCm }: Pick<Species, 'kind' | 'sizeCm'>): 
 
 /** Every common name and reading except the title, without repeats. */
 export function listOtherNames(species: Species, language: Language): string[] {
-  const { nameJa, nameKana, nameRomaji = '', nameEn = '' } = species;
-  const names = new Set([nameJa, nameKana, language === 'en' ? nameRomaji : nameEn]);
+  const { nameJa, nameKana, nameEn = '' } = species;
+  const names = new Set([nameJa, nameKana, language === 'en' ? getRomanizedName(species) : nameEn]);
   return [...names].filter((name) => name !== '' && name !== getSpeciesName(species, language));
 }
 
