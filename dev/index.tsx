@@ -8,12 +8,14 @@ import type { ReactElement } from 'react';
 import { DesignTokensProvider } from '@/theme';
 
 import { AppPage } from './browser/page/AppPage';
+import { guardDoubleClicks } from './browser/page/guardDoubleClicks';
 import { selectPageLayout } from './browser/page/pageLayout';
 import { WidePage } from './browser/page/WidePage';
 import { startBrowserApp } from './browser/startBrowserApp';
 
 const layout = selectPageLayout();
 document.documentElement.dataset.layout = layout;
+guardDoubleClicks();
 // The wide page runs no app itself: its iframe loads this entry again.
 const startupStore = layout === 'wide' ? null : startBrowserApp();
 

@@ -28,3 +28,8 @@ body::after {
   visibility: hidden;
   font-family: NotoSans_400Regular_Italic;
 }
+
+/* In a browser, Reanimated inlines a view's style, which loses `pointerEvents: 'box-none'`. */
+[data-testid='map-controls'] {
+  pointer-events: none;
+}

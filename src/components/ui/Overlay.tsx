@@ -10,6 +10,7 @@ import { SPACING, useDesignTokens } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { WindowOverlay } from './WindowOverlay';
+import { useGuardedPress } from './useGuardedPress';
 
 export interface OverlayProps {
   title: string;
@@ -50,12 +51,13 @@ export function OverlayModal({
 
 export function OverlayBackdrop({ onClose }: Pick<OverlayProps, 'onClose'>): ReactElement {
   const { colors } = useDesignTokens();
+  const handlePress = useGuardedPress(() => onClose());
   return (
     <Pressable
       aria-hidden
       accessible={false}
       tabIndex={-1}
-      onPress={() => onClose()}
+      onPress={handlePress}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
     />
   );

@@ -9,6 +9,8 @@ import {
 
 import { MIN_TOUCH_TARGET, OPACITIES } from '@/theme';
 
+import { useGuardedPress } from './useGuardedPress';
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'accessibilityLabel'> {
   'aria-label': string;
   style?: StyleProp<ViewStyle>;
@@ -18,12 +20,15 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'accessib
 export function Touchable({
   role = 'button',
   style,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const handlePress = useGuardedPress(onPress, pressableProps['aria-label']);
   return (
     <Pressable
       {...pressableProps}
       role={role}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -56,6 +56,7 @@ export function MapControls({
   }));
   return (
     <Animated.View
+      testID="map-controls"
       style={[styles.baseline, !hasTiles && styles.providerLogoClearance, offsetStyle]}
     >
       <View style={styles.row}>

@@ -1,0 +1,34 @@
+import { expect, test } from './fixtures';
+import { getButton, getText, openTab } from './fixtures/locators';
+
+test('a double click does not press the control that replaces its target', async ({ page }) => {
+  await page.goto('/');
+  await getButton(page, 'Get started').dblclick({ delay: 50 });
+  await expect(getText(page, 'See where you are')).toBeVisible();
+
+  for (let stepIndex = 0; stepIndex < 3; stepIndex += 1) await getButton(page, 'Skip').click();
+  await openTab(page, 'Birds');
+  await getButton(page, 'Download').dblclick({ delay: 50 });
+  await expect(getButton(page, 'Filters')).toBeVisible();
+});
+
+test('the map receives the pointer between the scale and the camera buttons', async ({
+  page,
+  simulator,
+}) => {
+  await page.goto('/');
+  await simulator.completeSetup();
+  await openTab(page, 'Maps');
+  await getButton(page, /^Pond Loop/).click();
+
+  await expect
+    .poll(() =>
+      getButton(page, 'Show the whole route').evaluate((button) => {
+        const { left, bottom } = button.getBoundingClientRect();
+        return (
+          document.elementFromPoint(left - 40, bottom - 10)!.closest('.leaflet-container') !== null
+        );
+      }),
+    )
+    .toBe(true);
+});
