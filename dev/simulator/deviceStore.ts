@@ -17,7 +17,8 @@ export interface SimulatedPosition extends Coordinate {
 
 export interface DeliveredNotification extends LocalNotification {
   deliveredAtMs: number;
-  isOpened: boolean;
+  /** The system shows it only while it is `presented`. The app can have it `dismissed`. */
+  status: 'presented' | 'opened' | 'dismissed';
 }
 
 export interface DeviceSwitches {

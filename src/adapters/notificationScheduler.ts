@@ -13,6 +13,8 @@ export interface NotificationScheduler {
   configureChannel(channelName: string): Promise<void>;
   /** Rejects when the user has blocked the Android channel. */
   presentNotification(notification: LocalNotification): Promise<void>;
+  /** Does nothing when the system no longer shows `id`. */
+  dismissNotification(id: string): Promise<void>;
   /** The notifications that the system still shows, including those of an earlier process. */
   listPresentedIds(): Promise<string[]>;
   /** Reports each tap once, including the tap that launched the process. */

@@ -25,12 +25,23 @@ export function createSimulatedNotificationScheduler(
       store.setState({
         notifications: [
           ...notifications.filter(({ id }) => id !== notification.id),
-          { ...notification, deliveredAtMs: clock.getTimeMs(), isOpened: false },
+          { ...notification, deliveredAtMs: clock.getTimeMs(), status: 'presented' },
         ],
       });
     },
+    async dismissNotification(id): Promise<void> {
+      store.setState(({ notifications }) => ({
+        notifications: notifications.map((notification) =>
+          notification.id === id && notification.status === 'presented'
+            ? { ...notification, status: 'dismissed' }
+            : notification,
+        ),
+      }));
+    },
     listPresentedIds: async () =>
-      store.getState().notifications.flatMap(({ id, isOpened }) => (isOpened ? [] : [id])),
+      store
+        .getState()
+        .notifications.flatMap(({ id, status }) => (status === 'presented' ? [id] : [])),
     subscribeToTaps(listener): Unsubscribe {
       emitter.on('tap', listener);
       return () => emitter.off('tap', listener);
@@ -43,7 +54,7 @@ export function createSimulatedNotificationScheduler(
         isScreenLocked: false,
         isSystemSettingsOpen: false,
         notifications: notifications.map((candidate) =>
-          candidate === notification ? { ...candidate, isOpened: true } : candidate,
+          candidate === notification ? { ...candidate, status: 'opened' } : candidate,
         ),
       });
       emitter.emit('tap', notification.data);

@@ -32,7 +32,7 @@ export function HeadsUpNotification({ onOpen }: { onOpen(): void }): ReactElemen
   if (isScreenLocked && notification !== dismissedNotification)
     setDismissedNotification(notification);
 
-  if (!notification || notification.isOpened || notification === dismissedNotification) return null;
+  if (notification?.status !== 'presented' || notification === dismissedNotification) return null;
   return (
     <Animated.View
       aria-live="polite"

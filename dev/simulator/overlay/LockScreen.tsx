@@ -13,7 +13,9 @@ export function LockScreen(): ReactElement {
   const { colors } = useDesignTokens();
   const { deviceStore } = useSimulator();
   const notifications = useDeviceState((state) => state.notifications);
-  const unopenedNotifications = notifications.filter(({ isOpened }) => !isOpened).reverse();
+  const presentedNotifications = notifications
+    .filter(({ status }) => status === 'presented')
+    .reverse();
   return (
     <LinearGradient
       testID="simulator-lock-screen"
@@ -29,7 +31,7 @@ export function LockScreen(): ReactElement {
           <AppText color="onHeader">{useClockText('dddd D MMMM')}</AppText>
         </View>
         <ScrollView contentContainerStyle={styles.notifications}>
-          {unopenedNotifications.map((notification) => (
+          {presentedNotifications.map((notification) => (
             <NotificationCard key={notification.id} notification={notification} />
           ))}
         </ScrollView>

@@ -34,14 +34,18 @@ export function NotificationsCard({ onOpen }: { onOpen?(): void }): ReactElement
             Pass a beacon on a walk to get one.
           </AppText>
         )}
-        {latestNotifications.map(({ id, title, deliveredAtMs, isOpened }) => (
+        {latestNotifications.map(({ id, title, deliveredAtMs, status }) => (
           <Touchable
             key={id}
             aria-label={title}
             onPress={() => openNotification(id)}
             style={styles.row}
           >
-            <AppText variant={isOpened ? 'detail' : 'label'} numberOfLines={1} style={styles.title}>
+            <AppText
+              variant={status === 'presented' ? 'label' : 'detail'}
+              numberOfLines={1}
+              style={styles.title}
+            >
               {title}
             </AppText>
             <AppText variant="caption" color="secondaryText">

@@ -12,7 +12,7 @@ export function WalkCard({ onReplayStart }: { onReplayStart?(): void }): ReactEl
   const { walkAreaId, language } = useAppSnapshot();
   const area = useTargetArea();
   const hasOpenedNotification = useDeviceState((state) =>
-    state.notifications.some(({ isOpened }) => isOpened),
+    state.notifications.some(({ status }) => status === 'opened'),
   );
   const isWalkStarted = area !== undefined && walkAreaId === area.id;
   return (

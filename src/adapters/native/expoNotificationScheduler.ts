@@ -40,6 +40,7 @@ export function createExpoNotificationScheduler(): NotificationScheduler {
         trigger: { channelId: CHANNEL_ID },
       });
     },
+    dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
     async listPresentedIds() {
       const notifications = await Notifications.getPresentedNotificationsAsync();
       return notifications.map(({ request }) => request.identifier);

@@ -11,6 +11,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   getNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getPresentedNotificationsAsync: async () => [{ request: { identifier: 'n1' } }],
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
   getLastNotificationResponse: () => mockLastResponse,
@@ -58,6 +59,11 @@ test('rejects only while the Android channel is blocked', async () => {
   Notifications.getNotificationChannelAsync.mockResolvedValue({ importance: 6 });
   await expect(presentNotification({ id: 'n1' })).resolves.toBeUndefined();
   platformOverride.restore();
+});
+
+test('dismisses a notification by its id', async () => {
+  await createExpoNotificationScheduler().dismissNotification('n1');
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('n1');
 });
 
 test('lists the ids of the presented notifications', async () => {

@@ -36,6 +36,8 @@ export interface NotificationService {
   deliverNotification(notification: AppNotification): Promise<void>;
   /** Delivers a notification unless an earlier process has already presented it. Never rejects. */
   redeliverNotification(notification: AppNotification): Promise<void>;
+  /** Removes a message that is no longer true, from the OS and from the banners. Never rejects. */
+  withdrawNotification(id: string): Promise<void>;
   dismissBanner(id: string): void;
   setPendingTarget(target: NotificationTarget | null): void;
 }
@@ -85,6 +87,14 @@ export function createNotificationService({
     }
   }
 
+  function dismissBanner(id: string): void {
+    const { banners } = store.getState();
+    const dismissedBanner = banners.find((banner) => banner.id === id);
+    if (!dismissedBanner) return;
+    store.setState({ banners: banners.filter((banner) => banner !== dismissedBanner) });
+    dismissedBanner.onDelivered?.();
+  }
+
   notificationScheduler.subscribeToTaps((data) =>
     store.setState({ pendingTarget: parseNotificationTarget(data) }),
   );
@@ -102,13 +112,13 @@ export function createNotificationService({
       if (await wasPresented(notification)) notification.onDelivered?.();
       else await deliverNotification(notification);
     },
-    dismissBanner(id): void {
-      const { banners } = store.getState();
-      const dismissedBanner = banners.find((banner) => banner.id === id);
-      if (!dismissedBanner) return;
-      store.setState({ banners: banners.filter((banner) => banner !== dismissedBanner) });
-      dismissedBanner.onDelivered?.();
+    withdrawNotification(id): Promise<void> {
+      dismissBanner(id);
+      return notificationScheduler
+        .dismissNotification(id)
+        .catch((error: unknown) => reportError('dismissNotification', error));
     },
+    dismissBanner,
     setPendingTarget: (pendingTarget) => store.setState({ pendingTarget }),
   };
 }

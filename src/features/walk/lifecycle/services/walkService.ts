@@ -113,7 +113,8 @@ export function createWalkService({
   async function replaceWalk(walk: Walk | null): Promise<void> {
     await (walk ? writeWalk(appDatabase, walk) : deleteWalk(appDatabase));
     const previousWalk = store.getState().walk;
-    if (previousWalk) notifications.dismissBanner(getExpiryNotificationId(previousWalk));
+    if (previousWalk)
+      void notifications.withdrawNotification(getExpiryNotificationId(previousWalk));
     store.setState({ walk });
     await reconcileBackgroundTasks();
   }

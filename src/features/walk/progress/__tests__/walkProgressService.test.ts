@@ -31,6 +31,34 @@ test('a detour in the background gives one notification, even across a restart',
   ]);
 });
 
+describe.each([
+  ['returning to the route', (device) => walkLoop(device, 20, 100)],
+  ['ending the walk', (_device, services) => services.walks.endWalk()],
+])('%s', (_name, endDeviation) => {
+  test('removes the notification that an earlier process posted', async () => {
+    const { device } = await startWalk();
+    await leaveLoop(device);
+    const services = await device.launchApp();
+    expect(await device.notificationScheduler.listPresentedIds()).toHaveLength(1);
+
+    await endDeviation(device, services);
+    await flushPromises();
+    expect(await device.notificationScheduler.listPresentedIds()).toEqual([]);
+  });
+
+  test('removes the banner', async () => {
+    const { device } = await startWalk();
+    device.permissionProvider.setPermission('notifications', 'denied');
+    const services = await device.launchApp();
+    await leaveLoop(device);
+    expect(services.notifications.store.getState().banners).toHaveLength(1);
+
+    await endDeviation(device, services);
+    await flushPromises();
+    expect(services.notifications.store.getState().banners).toEqual([]);
+  });
+});
+
 test('the preference turns the notification off', async () => {
   const { device, services, notifications } = await startWalk();
   await services.preferences.updatePreferences({ offRouteAlert: false });
@@ -64,6 +92,20 @@ test('a process that a background fix launches continues the progress', async ()
     position: { offsetM: expect.closeTo(990, -2), direction: -1 },
     odometer: { walkedM: expect.closeTo(LOOP_ROUTE.lengthM - 990 + 40, -2) },
   });
+});
+
+test('a distant fix after a long rest adds no walked distance', async () => {
+  const { device, services } = await startWalk();
+  const [{ lat, lon }] = LOOP_ROUTE.vertices;
+  for (let fixIndex = 0; fixIndex < 180; fixIndex += 1) {
+    device.clock.timeMs += 10_000;
+    await device.locationProvider.emitFix({ lat, lon });
+  }
+  const { walkedM } = getTracking(services).odometer;
+
+  device.clock.timeMs += 10_000;
+  await device.locationProvider.emitFix({ lat: lat - 0.01, lon });
+  expect(getTracking(services)).toMatchObject({ distantFixCount: 1, odometer: { walkedM } });
 });
 
 test('an expired walk ignores fixes, and keeps its progress when it is continued', async () => {

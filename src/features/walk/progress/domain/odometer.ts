@@ -15,6 +15,18 @@ const MIN_OFF_ROUTE_SEGMENT_M = 40;
 const MATCH_TOLERANCE_M = 60;
 /** The largest ratio of route distance to straight-line distance that is accepted at any speed. */
 const MAX_SINUOSITY = 2;
+const MAX_ANCHOR_AGE_MS = 120_000;
+
+/** Time spent near the anchor is not travel time, so it cannot make a later jump look walked. */
+function holdAnchor({ walkedM, anchor }: Odometer, nowMs: number): Odometer {
+  return {
+    walkedM,
+    anchor: anchor && {
+      ...anchor,
+      timestampMs: Math.max(anchor.timestampMs, nowMs - MAX_ANCHOR_AGE_MS),
+    },
+  };
+}
 
 export function advanceOnRoute(route: RouteModel, odometer: Odometer, match: RouteMatch): Odometer {
   const { anchor, walkedM } = odometer;
@@ -32,7 +44,7 @@ export function advanceOnRoute(route: RouteModel, odometer: Odometer, match: Rou
   } else if (anchor.position.direction === direction) {
     const advanceM = (offsetM - anchor.position.offsetM) * direction;
     const maxRouteM = MATCH_TOLERANCE_M + straightM * MAX_SINUOSITY;
-    if (advanceM <= 0 && -advanceM <= maxRouteM) return odometer;
+    if (advanceM <= 0 && -advanceM <= maxRouteM) return holdAnchor(odometer, timestampMs);
     if (advanceM > 0 && advanceM <= Math.max(reachM, maxRouteM)) segmentM = advanceM;
   }
   return { walkedM: walkedM + segmentM, anchor: nextAnchor };
@@ -46,7 +58,7 @@ export function advanceOffRoute(odometer: Odometer, observation: Observation): O
   if (!anchor) return { walkedM, anchor: nextAnchor };
 
   const segmentM = computeDistanceM(anchor.coordinate, observation);
-  if (segmentM < MIN_OFF_ROUTE_SEGMENT_M + 2 * accuracyM) return odometer;
+  if (segmentM < MIN_OFF_ROUTE_SEGMENT_M + 2 * accuracyM) return holdAnchor(odometer, timestampMs);
   const isOnFoot = segmentM <= (timestampMs - anchor.timestampMs) * MAX_SPEED_M_PER_MS;
   return { walkedM: walkedM + (isOnFoot ? segmentM : 0), anchor: nextAnchor };
 }

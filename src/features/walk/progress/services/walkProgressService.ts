@@ -27,6 +27,8 @@ interface ProgressSnapshot {
   /** Identifies the line that `tracking` refers to, which a pack update can change. */
   routeKey: string;
   tracking: TrackingState;
+  /** The notification id for the current route deviation. Absent while on the route. */
+  alertId?: string;
 }
 
 export interface WalkProgressService {
@@ -68,6 +70,8 @@ export function createWalkProgressService({
   const store = createStore<{ snapshot: ProgressSnapshot | null }>(() => ({ snapshot: null }));
   const alertDisplays = new Set<symbol>();
   const writeMutex = new Mutex();
+  /** One batch of fixes can raise an alert and withdraw it. */
+  const alertMutex = new Mutex();
   let isWriteQueued = false;
   let savedAtMs = -Infinity;
 
@@ -96,14 +100,13 @@ export function createWalkProgressService({
     runDetached('writeSnapshot', writeMutex.runExclusive(writeSnapshot));
   }
 
-  function deliverAlert(areaId: string, vector: RouteVector): void {
+  function deliverAlert(id: string, areaId: string, vector: RouteVector): void {
     const { language, offRouteAlert } = preferences.store.getState();
     const isOnScreen = alertDisplays.size > 0 && appLifecycle.getState() === 'active';
     if (!offRouteAlert || isOnScreen) return;
-    runDetached(
-      'deliverAlert',
+    void alertMutex.runExclusive(() =>
       notifications.deliverNotification({
-        id: cryptoProvider.createUuid(),
+        id,
         title: PROGRESS_STRINGS[language].offRoute,
         body: formatVectorToRoute(vector, language),
         target: { screen: 'AreaMap', areaId },
@@ -119,7 +122,10 @@ export function createWalkProgressService({
     const tracking = applyFix(course.route, previous, fix);
     if (tracking === previous) return;
 
-    store.setState({ snapshot: { ...snapshot, tracking } });
+    const alertId = tracking.isOffRoute
+      ? (snapshot.alertId ?? cryptoProvider.createUuid())
+      : undefined;
+    store.setState({ snapshot: { ...snapshot, tracking, alertId } });
     const hasStatusChanged =
       tracking.isOffRoute !== previous.isOffRoute ||
       tracking.isFinished !== previous.isFinished ||
@@ -127,8 +133,8 @@ export function createWalkProgressService({
     if (hasStatusChanged || Math.abs(clock.getTimeMs() - savedAtMs) >= SAVE_INTERVAL_MS) {
       saveSnapshot();
     }
-    if (tracking.isOffRoute && !previous.isOffRoute && tracking.vectorToRoute) {
-      deliverAlert(course.area.id, tracking.vectorToRoute);
+    if (alertId && !previous.isOffRoute && tracking.vectorToRoute) {
+      deliverAlert(alertId, course.area.id, tracking.vectorToRoute);
     }
   }
 
@@ -149,6 +155,12 @@ export function createWalkProgressService({
     const { fix } = location.store.getState();
     if (fix && !isFixStale(fix, clock.getTimeMs())) handleFix(fix);
   }
+
+  store.subscribe(({ snapshot }, previous) => {
+    const previousAlertId = previous.snapshot?.alertId;
+    if (previousAlertId && previousAlertId !== snapshot?.alertId)
+      void alertMutex.runExclusive(() => notifications.withdrawNotification(previousAlertId));
+  });
 
   return {
     store,
