@@ -32,3 +32,22 @@ test('the map receives the pointer between the scale and the camera buttons', as
     )
     .toBe(true);
 });
+
+test('the mouse wheel and keyboard focus expand the map panel', async ({ page, simulator }) => {
+  await page.goto('/');
+  await simulator.completeSetup();
+  await openTab(page, 'Maps');
+  await getButton(page, /^Pond Loop/).click();
+  const toggle = getButton(page, 'Route details');
+
+  await getButton(page, 'Start walk').hover();
+  await page.mouse.wheel(0, 100);
+  await expect(toggle).toHaveAttribute('aria-expanded', 'true');
+  await toggle.click();
+  await expect(toggle).toHaveAttribute('aria-expanded', 'false');
+
+  const pointRow = getButton(page, /^2\. /);
+  await expect(pointRow).not.toBeInViewport();
+  await pointRow.focus();
+  await expect(toggle).toHaveAttribute('aria-expanded', 'true');
+});

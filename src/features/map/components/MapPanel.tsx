@@ -112,6 +112,7 @@ export function MapPanel({
         <View style={styles.headlineContent}>{headline}</View>
         <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} color="secondaryText" />
         <Touchable
+          testID="map-panel-toggle"
           aria-label={strings.routeDetails}
           aria-expanded={isExpanded}
           onPress={() => setSnapIndex(isExpanded ? RESTING_INDEX : EXPANDED_INDEX)}
@@ -120,7 +121,7 @@ export function MapPanel({
           <View style={styles.handle} />
         </Touchable>
       </View>
-      <BottomSheetScrollView ref={scrollViewRef}>
+      <BottomSheetScrollView ref={scrollViewRef} testID="map-panel-content">
         <View onLayout={(event) => handlePartLayout('summary', event)}>{summary}</View>
         {children}
       </BottomSheetScrollView>

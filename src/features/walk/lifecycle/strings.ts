@@ -8,7 +8,7 @@ export const WALK_STRINGS = defineStrings({
     continueWalk: 'Continue walk',
     replaceTitle: 'End your current walk?',
     formatReplaceMessage: (areaName: string) =>
-      `You have not finished your walk in ${areaName}. Starting a walk here ends it.`,
+      `Your walk in ${areaName} is still in progress. Starting a walk here ends it.`,
     replaceConfirm: 'End and start',
     failureTitle: 'Could not start the walk',
     failureMessage:
