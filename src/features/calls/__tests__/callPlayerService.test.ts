@@ -102,6 +102,15 @@ test('a return visit keeps the selected clip', async () => {
   expect(getState().selectedCall).toBe(contactCall);
 });
 
+test('the silent-mode hint gives way to the field manners 8 s after a play tap', async () => {
+  openBird();
+  await playCall(song);
+  await device.clock.advanceTime(7999);
+  expect(getState().silentModeHint).toBe('possible');
+  await device.clock.advanceTime(1);
+  expect(getState().silentModeHint).toBe('none');
+});
+
 test('silent mode is respected and explained only while autoplay is off', async () => {
   audioPlayer.isSilentModeOn = true;
   openBird();
