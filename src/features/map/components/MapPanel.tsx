@@ -7,6 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
   type Ref,
+  useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -64,6 +65,7 @@ export function MapPanel({
 }: MapPanelProps): ReactElement {
   const styles = useThemedStyles(themedStyles);
   const strings = useLocalizedStrings(MAP_STRINGS);
+  const sheetRef = useRef<BottomSheet>(null);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const partHeightsRef = useRef({ headline: 0, summary: 0 });
   const [snapIndex, setSnapIndex] = useState(RESTING_INDEX);
@@ -74,6 +76,8 @@ export function MapPanel({
     [heights],
   );
 
+  // A changing `index` prop would make the sheet write to a shared value during render.
+  useEffect(() => void sheetRef.current?.snapToIndex(snapIndex), [snapIndex]);
   useHardwareBack(isExpanded, () => setSnapIndex(RESTING_INDEX));
   useImperativeHandle(ref, () => ({
     revealMap: () => setSnapIndex((index) => Math.min(index, RESTING_INDEX)),
@@ -94,7 +98,8 @@ export function MapPanel({
 
   return (
     <BottomSheet
-      index={snapIndex}
+      ref={sheetRef}
+      index={RESTING_INDEX}
       snapPoints={snapPoints}
       animatedPosition={animatedTop}
       animateOnMount={false}
