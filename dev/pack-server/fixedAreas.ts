@@ -1,12 +1,14 @@
 /** The fixed pack's routes, points and beacon guidance. The park is fictional. */
-import { buildRouteFields, METERS_PER_LATITUDE_DEGREE, RADIANS_PER_DEGREE } from '@yamabiko/schema';
-import type {
-  Area,
-  Beacon,
-  BeaconMessage,
-  Coordinate,
-  PointOfInterest,
-  RouteFields,
+import {
+  type Area,
+  type Beacon,
+  type BeaconMessage,
+  buildRouteFields,
+  computeMetersPerLongitudeDegree,
+  type Coordinate,
+  METERS_PER_LATITUDE_DEGREE,
+  type PointOfInterest,
+  type RouteFields,
 } from '@yamabiko/schema';
 
 import { buildArea, buildBeacon, buildMessage, buildPoint } from './recordFactories';
@@ -14,8 +16,7 @@ import { buildArea, buildBeacon, buildMessage, buildPoint } from './recordFactor
 type VertexOffset = [eastM: number, northM: number, elevationM?: number];
 
 const ORIGIN = { lat: 36.1, lon: 138.3 };
-const METERS_PER_LONGITUDE_DEGREE =
-  METERS_PER_LATITUDE_DEGREE * Math.cos(ORIGIN.lat * RADIANS_PER_DEGREE);
+const METERS_PER_LONGITUDE_DEGREE = computeMetersPerLongitudeDegree(ORIGIN.lat);
 
 const POND_LOOP: VertexOffset[] = [
   [0, 0, 1200],

@@ -1,5 +1,4 @@
-import { PACK_FORMAT_VERSION } from '@yamabiko/schema';
-import type { PackContent } from '@yamabiko/schema';
+import { PACK_FORMAT_VERSION, type PackContent } from '@yamabiko/schema';
 
 import { FIXED_AREAS, FIXED_BEACONS, FIXED_MESSAGES, FIXED_POINTS } from './fixedAreas';
 import { FIXED_CALLS, FIXED_SPECIES } from './fixedSpecies';

@@ -1,13 +1,14 @@
 /** Small images and sounds that a seed string determines. */
 import { crc32, deflateSync } from 'node:zlib';
 
+import { encodeWav } from '../sample-content/generator/calls/encodeWav';
+
 const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
 const PNG_BIT_DEPTH = 8;
 const PNG_COLOR_TYPE_RGB = 2;
 
-const WAV_HEADER_SIZE_BYTES = 44;
 const SAMPLE_RATE_HZ = 8000;
-const BYTES_PER_SAMPLE = 2;
+const CHIRP_PEAK_AMPLITUDE = 0.244;
 
 function encodePngChunk(type: string, data: Buffer): Buffer {
   const chunk = Buffer.alloc(data.length + 12);
@@ -38,34 +39,21 @@ export function generatePng(seed: string, widthPx: number, heightPx: number): Ui
   ]);
 }
 
-/** Returns one second of 16-bit samples that rise in pitch. */
-function synthesizeChirp(startFrequencyHz: number): Buffer {
+/** Returns one second of samples that rise in pitch. */
+function synthesizeChirp(startFrequencyHz: number): Float32Array {
   const { PI, sin } = Math;
-  const samples = Buffer.alloc(SAMPLE_RATE_HZ * BYTES_PER_SAMPLE);
-  for (let index = 0; index < SAMPLE_RATE_HZ; index += 1) {
+  return new Float32Array(SAMPLE_RATE_HZ).map((_, index) => {
     const timeSec = index / SAMPLE_RATE_HZ;
-    const amplitude = 8000 * sin(PI * timeSec) ** 2;
     const phase = 2 * PI * (startFrequencyHz + 400 * timeSec) * timeSec;
-    samples.writeInt16LE(amplitude * sin(phase), index * BYTES_PER_SAMPLE);
-  }
-  return samples;
+    return CHIRP_PEAK_AMPLITUDE * sin(PI * timeSec) ** 2 * sin(phase);
+  });
 }
 
-/** Returns mono 16-bit PCM with one chirp a second. */
+/** Returns a WAV file with one chirp a second. */
 export function generateWav(seed: string, durationSec: number): Uint8Array {
-  const dataSizeBytes = Math.round(durationSec * SAMPLE_RATE_HZ) * BYTES_PER_SAMPLE;
-  const wav = Buffer.alloc(WAV_HEADER_SIZE_BYTES + dataSizeBytes);
-  wav.write('RIFF', 0);
-  wav.writeUInt32LE(wav.length - 8, 4);
-  wav.write('WAVEfmt ', 8);
-  wav.writeUInt32LE(16, 16); // Format chunk size
-  wav.writeUInt16LE(1, 20); // PCM
-  wav.writeUInt16LE(1, 22); // Channel count
-  wav.writeUInt32LE(SAMPLE_RATE_HZ, 24);
-  wav.writeUInt32LE(SAMPLE_RATE_HZ * BYTES_PER_SAMPLE, 28);
-  wav.writeUInt16LE(BYTES_PER_SAMPLE, 32);
-  wav.writeUInt16LE(BYTES_PER_SAMPLE * 8, 34);
-  wav.write('data', 36);
-  wav.writeUInt32LE(dataSizeBytes, 40);
-  return wav.fill(synthesizeChirp(1000 + (crc32(seed) % 1500)), WAV_HEADER_SIZE_BYTES);
+  const chirp = synthesizeChirp(1000 + (crc32(seed) % 1500));
+  const samples = new Float32Array(Math.round(durationSec * SAMPLE_RATE_HZ)).map(
+    (_, index) => chirp[index % SAMPLE_RATE_HZ],
+  );
+  return encodeWav(samples, SAMPLE_RATE_HZ);
 }

@@ -4,7 +4,6 @@ export { createZipArchive } from '@yamabiko/pack-builder/publishing';
 export { FIXED_PACK_CONTENT } from './fixedPackContent';
 export { generatePng, generateWav } from './generatedMedia';
 export { buildPackFiles, buildPublishedPack, writePackDirectory } from './publishedPack';
-export type { PublishedPack } from './publishedPack';
 export {
   BEACON_UUID,
   buildArea,

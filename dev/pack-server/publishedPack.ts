@@ -6,17 +6,17 @@ import {
   groupIntoParts,
   listArchiveUrls,
   listPackEntries,
+  type PackFiles,
   serializePackDocuments,
   writeArchive,
   writeManifest,
 } from '@yamabiko/pack-builder/publishing';
-import type { PackFiles } from '@yamabiko/pack-builder/publishing';
 import type { Manifest, PackContent } from '@yamabiko/schema';
 
 import { FIXED_PACK_CONTENT } from './fixedPackContent';
 import { generatePng, generateWav } from './generatedMedia';
 
-export interface PublishedPack {
+interface PublishedPack {
   manifest: Manifest;
   /** The whole pack and each part, by URL path. */
   archives: Map<string, Uint8Array>;

@@ -1,19 +1,17 @@
 /** Valid pack records. Media paths and `nameRomaji` derive from the overridden values. */
 import {
+  type Area,
+  type Beacon,
+  type BeaconMessage,
   buildRouteFields,
+  type Call,
   DEFAULT_COOLDOWN_MIN,
   DEFAULT_TRIGGER_RSSI,
+  type Photo,
+  type PointOfInterest,
   romanizeReading,
-} from '@yamabiko/schema';
-import type {
-  Area,
-  Beacon,
-  BeaconMessage,
-  Call,
-  Photo,
-  PointOfInterest,
-  Species,
-  SurveyItem,
+  type Species,
+  type SurveyItem,
 } from '@yamabiko/schema';
 
 export const BEACON_UUID = '5f2c8a14-6b7d-4e39-a0c5-3d91e7b24f68';

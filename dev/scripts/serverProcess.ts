@@ -24,7 +24,7 @@ export function startServerProcess(
   const errorOutput = text(child.stderr);
   const exitCode = new Promise<number | null>((resolve) => child.once('exit', resolve));
 
-  function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
+  function stopProcess(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
     child.kill(signal);
     return exitCode;
   }
@@ -32,7 +32,7 @@ export function startServerProcess(
   return new Promise((resolve, reject) => {
     createInterface({ input: child.stdout }).on('line', (line) => {
       const url = /listening at (http:\/\/[\d.:]+)/.exec(line)?.[1];
-      if (url && child.pid) resolve({ url, pid: child.pid, stop });
+      if (url && child.pid) resolve({ url, pid: child.pid, stop: stopProcess });
     });
     child.once('error', reject);
     void exitCode.then(async (code) =>

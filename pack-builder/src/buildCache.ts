@@ -2,8 +2,7 @@
  * Results that outlive a build, one file for each. Concurrent builds may share the directory.
  * Lookups are synchronous, because thousands of small reads are slower through the thread pool.
  */
-import { readFileSync, statSync, utimesSync } from 'node:fs';
-import type { Stats } from 'node:fs';
+import { readFileSync, type Stats, statSync, utimesSync } from 'node:fs';
 import { join } from 'node:path';
 
 import {
@@ -13,8 +12,7 @@ import {
   TEMPORARY_FILE_PATTERN,
   writeFileAtomically,
 } from './fileSystem';
-import { computeDigest, computeSha256 } from './hashing';
-import type { FileDigest } from './hashing';
+import { computeDigest, computeSha256, type FileDigest } from './hashing';
 
 export interface BuildCache {
   /** Returns the JSON value stored for `key` if `isUsable` accepts it, or else computes and stores it. */
@@ -72,7 +70,7 @@ export function createBuildCache(cacheDirectory: string): BuildCache {
       const entryPath = join(cacheDirectory, sha256);
       const bytes = await readOptionalFile(entryPath);
       if (bytes && computeSha256(bytes) === sha256) return bytes;
-      throw new Error(`cache entry ${sha256} is damaged; delete ${cacheDirectory} and build again`);
+      throw new Error(`cache entry ${sha256} is corrupt; delete ${cacheDirectory} and build again`);
     },
 
     async writeBlob(bytes) {

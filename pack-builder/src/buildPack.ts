@@ -1,14 +1,18 @@
 import { fileURLToPath } from 'node:url';
 
-import { findExceededLimit, sumSizeBytes } from '@yamabiko/schema';
-import type { PackContent } from '@yamabiko/schema';
+import { findExceededLimit, type PackContent, sumSizeBytes } from '@yamabiko/schema';
 
 import { createBuildCache } from './buildCache';
 import { compileContent } from './content';
 import type { ContentProblem } from './problems';
 import type { ProgressListener } from './progress';
-import { listPackEntries, publishPack, serializePackDocuments } from './publishing';
-import type { PackEntry, PublishResult } from './publishing';
+import {
+  listPackEntries,
+  type PackEntry,
+  publishPack,
+  type PublishResult,
+  serializePackDocuments,
+} from './publishing';
 
 export interface BuildOptions {
   contentDirectory: string;

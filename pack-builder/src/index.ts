@@ -1,5 +1,3 @@
 export { buildPack } from './buildPack';
-export type { BuildOptions, BuildResult } from './buildPack';
-export { InvalidContentError } from './problems';
-export type { ContentProblem } from './problems';
+export type { BuildResult } from './buildPack';
 export { runBuildCommand } from './runBuildCommand';

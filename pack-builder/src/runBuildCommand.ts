@@ -2,10 +2,8 @@
 import { computeSizeMb } from '@yamabiko/schema';
 import cliProgress from 'cli-progress';
 
-import { buildPack } from './buildPack';
-import type { BuildOptions, BuildResult } from './buildPack';
-import { formatProblem, InvalidContentError } from './problems';
-import type { ContentProblem } from './problems';
+import { type BuildOptions, buildPack, type BuildResult } from './buildPack';
+import { type ContentProblem, formatProblem, InvalidContentError } from './problems';
 import type { BuildProgress } from './progress';
 
 const COUNTED_DOCUMENT_NAMES = [

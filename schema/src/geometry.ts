@@ -20,6 +20,16 @@ export function computeMetersPerLongitudeDegree(lat: number): number {
   return METERS_PER_LATITUDE_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
 }
 
+/** The Web Mercator x, from 0 at the western edge of the world to 1 at its eastern edge. */
+export function projectLongitude(lon: number): number {
+  return (lon + 180) / 360;
+}
+
+/** The Web Mercator y, from 0 at the northern edge of the world to 1 at its southern edge. */
+export function projectLatitude(lat: number): number {
+  return (1 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / Math.PI) / 2;
+}
+
 /** The ground width of a Web Mercator tile. */
 export function computeTileWidthM(lat: number, zoom: number): number {
   return (360 * computeMetersPerLongitudeDegree(lat)) / 2 ** zoom;

@@ -9,11 +9,13 @@ export {
   computeTileWidthM,
   METERS_PER_LATITUDE_DEGREE,
   parseRouteVertices,
+  projectLatitude,
+  projectLongitude,
   RADIANS_PER_DEGREE,
 } from './geometry';
 export type { Coordinate, RouteFields, RouteVertex } from './geometry';
 export { BYTES_PER_MB, computeSizeMb, manifestSchema } from './manifest';
-export type { Manifest, ManifestPart } from './manifest';
+export type { Manifest } from './manifest';
 export {
   listMediaPaths,
   PACK_DOCUMENT_NAMES,
@@ -25,7 +27,6 @@ export { findExceededLimit, PACK_LIMITS, sumSizeBytes } from './packLimits';
 export type { Photo } from './photo';
 export { isPackPath } from './primitives';
 export { findReferenceProblems, formatReferenceProblem } from './references';
-export type { ReferenceProblem } from './references';
 export { foldPartialRomaji, romanizeKana } from './romaji';
 export { addSearchFields, hasNonAscii, normalizeSearchText, romanizeReading } from './searchKeys';
 export type { SearchKeys } from './searchKeys';

@@ -26,4 +26,3 @@ export const manifestSchema = z.object({
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;
-export type ManifestPart = z.infer<typeof manifestPartSchema>;

@@ -9,9 +9,9 @@ import {
   textAnswerSchema,
 } from './surveyResponse';
 
-export type RecordDocumentName = Exclude<PackDocumentName, 'park'>;
+type RecordDocumentName = Exclude<PackDocumentName, 'park'>;
 
-export interface ReferenceProblem {
+interface ReferenceProblem {
   documentName: RecordDocumentName;
   recordIndex: number;
   field: string;

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY, runTool } from './runTool.mts';
+import { runTool } from './runTool.mts';
+import { PROJECT_DIRECTORY } from '../projectPaths';
 
 interface ExpoModules {
   modules: { packageName: string; projects?: { sourceDir: string }[] }[];

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY, runTool } from './runTool.mts';
+import { runTool } from './runTool.mts';
 import { collectLicences } from '../licences/collectLicences';
+import { PROJECT_DIRECTORY } from '../projectPaths';
 
 const PLATFORMS = ['ios', 'android'];
 const HERMES_MAGIC_HEX = 'c61fbc03c103191f';

@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import type { AndroidConfig, InfoPlist } from 'expo/config-plugins';
 
-import { PROJECT_DIRECTORY, runTool } from './runTool.mts';
+import { runTool } from './runTool.mts';
+import { PROJECT_DIRECTORY } from '../projectPaths';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'modules', 'plugins'];
 

@@ -2,16 +2,16 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-export const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../../..');
+import { EXPO_ENVIRONMENT } from '../expoCli';
+import { PROJECT_DIRECTORY } from '../projectPaths';
 
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 
 /** The server URL and the key are placeholders: nothing that the checks generate is run. */
 const CHECK_ENVIRONMENT = {
+  ...EXPO_ENVIRONMENT,
   CI: '1',
   EXPO_NO_DOTENV: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_OFFLINE: '1',
   EXPO_PUBLIC_SERVER_URL: 'https://server.invalid',
   GOOGLE_MAPS_API_KEY: 'placeholder',
 };

@@ -65,7 +65,7 @@ test('source paths and unknown columns stay out of the pack', async () => {
 test('unchanged content converts no media and publishes no version', async () => {
   const options = await createBuildOptions();
   const { manifest } = await buildPack(options);
-  const convertSpy = vi.spyOn(photoConverter, 'convert');
+  const convertSpy = vi.spyOn(photoConverter, 'convertSource');
   await writeFiles(options.contentDirectory, CONTENT_FILES);
 
   expect(await buildPack(options)).toMatchObject({ status: 'unchanged', manifest });

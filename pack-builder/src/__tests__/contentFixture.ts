@@ -5,9 +5,9 @@ import { dirname, join } from 'node:path';
 
 import { onTestFinished } from 'vitest';
 
-import { buildPack, InvalidContentError } from '..';
+import { buildPack } from '..';
 import { BEACON_UUID, generatePng, generateWav } from '../../../dev/pack-server';
-import { formatProblem } from '../problems';
+import { InvalidContentError, formatProblem } from '../problems';
 
 export const CONTENT_FILES = {
   'park.csv': 'name,nameEn\nこだま高原,Kodama Highlands\n',

@@ -94,7 +94,7 @@ test('a build that fails while it writes the whole pack leaves the published one
   const { size } = await stat(join(options.cacheDirectory, blobName));
   await writeFiles(options.cacheDirectory, { [blobName]: new Uint8Array(size) });
 
-  await expect(publishEdit(options, 'Plateau')).rejects.toThrow('is damaged');
+  await expect(publishEdit(options, 'Plateau')).rejects.toThrow('is corrupt');
   expect(await readManifest(options.outputDirectory)).toEqual(manifest);
   expect(listMissingArchives(options, manifest)).toEqual([]);
   expect(await readdir(options.outputDirectory)).toEqual([

@@ -3,7 +3,7 @@ import FFT from 'fft.js';
 
 import type { MonoAudio } from './decodeRecording';
 
-export interface Spectrogram {
+interface Spectrogram {
   /** One row for each frequency bin from 0 Hz upwards, with one value for each column. */
   powerRows: Float32Array[];
   maxFrequencyHz: number;
@@ -11,15 +11,15 @@ export interface Spectrogram {
 
 /** Each divides into three or four steps of a round number of kHz. */
 const AXIS_MAXIMA_HZ = [2000, 4000, 6000, 8000, 12000, 16000];
-/** The axis is the lowest that holds this share of the energy, with `AXIS_HEADROOM` to spare. */
-const AXIS_ENERGY_SHARE = 0.95;
+/** The axis covers `AXIS_HEADROOM` times the frequency below which this fraction of the energy lies. */
+const AXIS_ENERGY_FRACTION = 0.95;
 const AXIS_HEADROOM = 1.25;
 const AXIS_PROBE_COLUMN_COUNT = 1024;
 
 /** The window lasts this many periods of the top frequency: long for hoots, short for trills. */
 const WINDOW_PERIOD_COUNT = 96;
-/** The longest step between frames, as a share of the window. */
-const MAX_HOP_SHARE = 0.66;
+/** The longest step between frames, as a fraction of the window. */
+const MAX_HOP_FRACTION = 0.66;
 /** The background of a frequency is its power at this quantile of time, times `NOISE_MARGIN`. */
 const NOISE_QUANTILE = 0.25;
 const NOISE_MARGIN = 16;
@@ -46,7 +46,7 @@ function computePowerRows(
   const rows = Array.from({ length: rowCount }, () => new Float32Array(columnCount));
   const binCount = Math.min(rowCount, fft.size / 2);
   // The frames overlap however long a column lasts, so a brief note cannot fall between two.
-  const framesPerColumn = Math.ceil(samples.length / columnCount / (MAX_HOP_SHARE * windowSize));
+  const framesPerColumn = Math.ceil(samples.length / columnCount / (MAX_HOP_FRACTION * windowSize));
   const frameCount = framesPerColumn * columnCount;
 
   for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1) {
@@ -81,7 +81,7 @@ function selectMaxFrequency(audio: MonoAudio): number {
   const cumulativeEnergies = computePowerRows(audio, fullRangeHz, AXIS_PROBE_COLUMN_COUNT).map(
     (row) => (totalEnergy = row.reduce((sum, power) => sum + power, totalEnergy)),
   );
-  const topIndex = cumulativeEnergies.findIndex((sum) => sum >= totalEnergy * AXIS_ENERGY_SHARE);
+  const topIndex = cumulativeEnergies.findIndex((sum) => sum >= totalEnergy * AXIS_ENERGY_FRACTION);
   const requiredHz = (topIndex / cumulativeEnergies.length) * fullRangeHz * AXIS_HEADROOM;
   return AXIS_MAXIMA_HZ.find((maximumHz) => maximumHz >= requiredHz) ?? fullRangeHz;
 }

@@ -1,7 +1,6 @@
 import type { Call } from '@yamabiko/schema';
 
-import { buildMediaPath } from '../media';
-import type { ConvertedMedia } from '../media';
+import { buildMediaPath, type ConvertedMedia } from '../media';
 import { InvalidFileError } from '../problems';
 import { decodeRecording } from './decodeRecording';
 import { encodeMp3 } from './encodeMp3';

@@ -1,6 +1,5 @@
 /** Runs `convertRecording` in child processes, because the WebAssembly codecs are synchronous. */
-import { fork } from 'node:child_process';
-import type { ChildProcess } from 'node:child_process';
+import { type ChildProcess, fork } from 'node:child_process';
 import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -49,8 +48,8 @@ export function createRecordingConverter(): RecordingConverter {
 
   return {
     cacheKey: JSON.stringify({ audio: AUDIO_SETTINGS }),
-    async convert(sourceBytes) {
-      if (isStopped) throw new Error('convert was called after stopWorkers');
+    async convertSource(sourceBytes) {
+      if (isStopped) throw new Error('convertSource was called after stopWorkers');
       const worker = idleWorkers.pop() ?? startWorker();
       const response = await requestConversion(worker, sourceBytes);
       idleWorkers.push(worker);

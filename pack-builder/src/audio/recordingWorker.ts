@@ -1,8 +1,7 @@
 /** The entry point of a child process that converts one recording for each message. */
 import type { ConvertedMedia } from '../media';
 import { InvalidFileError } from '../problems';
-import { convertRecording } from './convertRecording';
-import type { CallFields } from './convertRecording';
+import { type CallFields, convertRecording } from './convertRecording';
 
 export type WorkerResponse = { media: ConvertedMedia<CallFields> } | { expectation: string };
 

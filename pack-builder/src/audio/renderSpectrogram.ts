@@ -1,4 +1,4 @@
-/** Draws a spectrogram as light on a dark ground, which serves both colour schemes. */
+/** Draws a spectrogram as light on a dark background, which serves both colour schemes. */
 import sharp from 'sharp';
 
 import { computeSpectrogram } from './computeSpectrogram';

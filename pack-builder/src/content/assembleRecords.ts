@@ -4,11 +4,11 @@ import {
   DEFAULT_COOLDOWN_MIN,
   DEFAULT_TRIGGER_RSSI,
   PACK_FORMAT_VERSION,
+  type PackContent,
+  type RouteFields,
 } from '@yamabiko/schema';
-import type { PackContent, RouteFields } from '@yamabiko/schema';
 
-import { parseInitialValue } from '../tables';
-import type { ContentTables, TableRow } from '../tables';
+import { type ContentTables, parseInitialValue, type TableRow } from '../tables';
 import type { ConvertedFiles } from './convertFiles';
 
 // A row whose file has an error still gets a record, so that the same run validates its references.

@@ -1,18 +1,14 @@
 import { statSync } from 'node:fs';
 
-import { packContentSchema } from '@yamabiko/schema';
-import type { PackContent } from '@yamabiko/schema';
+import { type PackContent, packContentSchema } from '@yamabiko/schema';
 
-import { createProblemCollector, InvalidContentError } from '../problems';
-import type { ContentProblem } from '../problems';
-import { listPackEntries } from '../publishing';
-import type { PackEntry } from '../publishing';
+import { type ContentProblem, createProblemCollector, InvalidContentError } from '../problems';
+import { listPackEntries, type PackEntry } from '../publishing';
 import { readTables } from '../tables';
 import { collectTiles } from '../tiles';
 import { checkCalls, checkLocations, checkReferences, checkTranslations } from '../validation';
 import { assembleRecords } from './assembleRecords';
-import { convertFiles } from './convertFiles';
-import type { ConversionOptions } from './convertFiles';
+import { type ConversionOptions, convertFiles } from './convertFiles';
 
 interface CompiledContent {
   content: PackContent;

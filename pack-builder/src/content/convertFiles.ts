@@ -4,21 +4,15 @@ import { availableParallelism } from 'node:os';
 import type { RouteFields } from '@yamabiko/schema';
 import pLimit from 'p-limit';
 
-import { createRecordingConverter } from '../audio';
-import type { CallFields } from '../audio';
+import { type CallFields, createRecordingConverter } from '../audio';
 import type { BuildCache } from '../buildCache';
-import { convertWithCache, openSourceFile } from '../media';
-import type { CachedMedia, MediaConverter } from '../media';
-import { photoConverter } from '../photos';
-import type { PhotoFields } from '../photos';
-import { InvalidFileError } from '../problems';
-import type { ProblemCollector } from '../problems';
-import { startProgress } from '../progress';
-import type { ProgressListener } from '../progress';
+import { type CachedMedia, convertWithCache, type MediaConverter, openSourceFile } from '../media';
+import { photoConverter, type PhotoFields } from '../photos';
+import { InvalidFileError, type ProblemCollector } from '../problems';
+import { type ProgressListener, startProgress } from '../progress';
 import type { LazyFile } from '../publishing';
 import { routeConverter } from '../routes';
-import { locateCell } from '../tables';
-import type { ContentTables, TableRow } from '../tables';
+import { type ContentTables, locateCell, type TableRow } from '../tables';
 import { createContentPathResolver } from './contentPathResolver';
 
 export interface ConversionOptions {

@@ -16,7 +16,7 @@ export async function convertWithCache<Fields>(
   const { fields, blobs } = await cache.memoizeValue(
     ['media', converter.cacheKey, source.sha256],
     async () => {
-      const media = await converter.convert(await source.readBytes());
+      const media = await converter.convertSource(await source.readBytes());
       const blobWrites = [...media.files].map(async ([path, bytes]) => ({
         path,
         ...(await cache.writeBlob(bytes)),

@@ -11,7 +11,7 @@ export interface MediaConverter<Fields> {
   /** Identifies the converter's output in the cache. It must change whenever the output does. */
   cacheKey: string;
   /** @throws InvalidFileError when `sourceBytes` cannot be decoded. */
-  convert(sourceBytes: Uint8Array): Promise<ConvertedMedia<Fields>>;
+  convertSource(sourceBytes: Uint8Array): Promise<ConvertedMedia<Fields>>;
 }
 
 const FILE_NAME_LENGTH = 20;

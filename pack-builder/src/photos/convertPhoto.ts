@@ -2,8 +2,7 @@
 import type { Photo } from '@yamabiko/schema';
 import sharp from 'sharp';
 
-import { buildMediaPath } from '../media';
-import type { ConvertedMedia } from '../media';
+import { buildMediaPath, type ConvertedMedia } from '../media';
 import { decodeHeic } from './decodeHeic';
 import { PHOTO_SETTINGS } from './photoSettings';
 

@@ -5,7 +5,7 @@ import { PHOTO_SETTINGS } from './photoSettings';
 
 export const photoConverter: MediaConverter<PhotoFields> = {
   cacheKey: JSON.stringify({ photo: PHOTO_SETTINGS }),
-  async convert(sourceBytes) {
+  async convertSource(sourceBytes) {
     // A build whose photos are all cached does not load sharp.
     const { convertPhoto } = await import('./convertPhoto');
     return convertPhoto(sourceBytes).catch((cause: unknown) => {

@@ -1,5 +1,4 @@
-import { computeSizeMb } from '@yamabiko/schema';
-import type { Manifest } from '@yamabiko/schema';
+import { computeSizeMb, type Manifest } from '@yamabiko/schema';
 
 import type { FileDigest } from '../hashing';
 

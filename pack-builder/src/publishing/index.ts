@@ -1,7 +1,12 @@
 /** Turns pack content into archives and a manifest. Loads no native or WebAssembly module. */
 export { computeDigest } from '../hashing';
 export { buildManifest, listArchiveUrls } from './buildManifest';
-export { writeArchive, writeManifest } from './packDirectory';
+export {
+  resolveArchivePath,
+  resolveManifestPath,
+  writeArchive,
+  writeManifest,
+} from './packDirectory';
 export { listPackEntries, serializePackDocuments } from './packFiles';
 export type { LazyFile, PackEntry, PackFiles } from './packFiles';
 export { groupIntoParts } from './packParts';

@@ -4,8 +4,7 @@
  */
 import { join } from 'node:path';
 
-import { manifestSchema } from '@yamabiko/schema';
-import type { Manifest } from '@yamabiko/schema';
+import { type Manifest, manifestSchema } from '@yamabiko/schema';
 
 import { listFileNames, readOptionalFile, writeFileAtomically } from '../fileSystem';
 import { PACK_URL_PREFIX } from './buildManifest';

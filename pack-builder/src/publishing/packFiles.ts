@@ -1,8 +1,6 @@
-import { PACK_DOCUMENT_NAMES } from '@yamabiko/schema';
-import type { PackContent } from '@yamabiko/schema';
+import { PACK_DOCUMENT_NAMES, type PackContent } from '@yamabiko/schema';
 
-import { computeDigest } from '../hashing';
-import type { FileDigest } from '../hashing';
+import { computeDigest, type FileDigest } from '../hashing';
 
 /** File contents by path, relative to the pack's root. */
 export type PackFiles = Map<string, Uint8Array>;

@@ -1,6 +1,5 @@
 /** Splits a pack into small archives, so that an edit changes few of them. */
-import { sumSizeBytes } from '@yamabiko/schema';
-import type { PackContent } from '@yamabiko/schema';
+import { type PackContent, sumSizeBytes } from '@yamabiko/schema';
 
 import { computeSha256 } from '../hashing';
 import type { PackEntry } from './packFiles';

@@ -1,14 +1,11 @@
 import { createHash } from 'node:crypto';
 import { existsSync, statSync } from 'node:fs';
 
-import { sumSizeBytes } from '@yamabiko/schema';
-import type { Manifest, PackContent } from '@yamabiko/schema';
+import { type Manifest, type PackContent, sumSizeBytes } from '@yamabiko/schema';
 
 import type { BuildCache } from '../buildCache';
-import { computeDigest } from '../hashing';
-import type { FileDigest } from '../hashing';
-import { startProgress } from '../progress';
-import type { ProgressListener } from '../progress';
+import { computeDigest, type FileDigest } from '../hashing';
+import { type ProgressListener, startProgress } from '../progress';
 import { buildManifest, buildPartUrl, buildWholePackUrl } from './buildManifest';
 import { deleteOldVersions } from './deleteOldVersions';
 import {

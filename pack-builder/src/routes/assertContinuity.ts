@@ -1,11 +1,10 @@
-import { buildRouteFields, computeDistanceM } from '@yamabiko/schema';
-import type { Coordinate } from '@yamabiko/schema';
+import { buildRouteFields, computeDistanceM, type Coordinate } from '@yamabiko/schema';
 
 import { InvalidFileError } from '../problems';
 import type { Segment } from './selectSegments';
 
 const MAX_GAP_M = 200;
-const SAME_PLACE_DISTANCE_M = 50;
+const DUPLICATE_TOLERANCE_M = 50;
 
 /** The start, and two opposite corners of the bounds. */
 function listOutline(line: Coordinate[]): Coordinate[] {
@@ -34,7 +33,7 @@ export function assertContinuity(segments: Segment[]): void {
       computeDistanceM(previousOutline[1], previousOutline[2]) > MAX_GAP_M &&
       listOutline(line).every(
         (coordinate, outlineIndex) =>
-          computeDistanceM(coordinate, previousOutline[outlineIndex]) < SAME_PLACE_DISTANCE_M,
+          computeDistanceM(coordinate, previousOutline[outlineIndex]) < DUPLICATE_TOLERANCE_M,
       );
     if (isRepeated) {
       throw new InvalidFileError(`one copy of the route (line ${index + 1} repeats line ${index})`);

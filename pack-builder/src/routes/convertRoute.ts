@@ -1,5 +1,4 @@
-import { buildRouteFields } from '@yamabiko/schema';
-import type { RouteFields } from '@yamabiko/schema';
+import { buildRouteFields, type RouteFields } from '@yamabiko/schema';
 import type { Position } from 'geojson';
 
 import { InvalidFileError } from '../problems';

@@ -8,5 +8,5 @@ const ROUTE_SETTINGS = { revision: 2 };
 
 export const routeConverter: MediaConverter<RouteFields> = {
   cacheKey: JSON.stringify({ route: ROUTE_SETTINGS }),
-  convert: async (sourceBytes) => ({ fields: convertRoute(sourceBytes), files: new Map() }),
+  convertSource: async (sourceBytes) => ({ fields: convertRoute(sourceBytes), files: new Map() }),
 };

@@ -14,7 +14,7 @@ export interface CellType<Value> {
   expectation: string;
   /** Names the likely cause of an invalid cell. `cells` is the text of its row, by column name. */
   findHint?(text: string, cells: Record<string, string>): string | undefined;
-  /** Stands in for an invalid cell, so that one run validates the rest of its row. */
+  /** Replaces an invalid cell, so that one run validates the rest of its row. */
   placeholder: Value;
   /** True when the table may omit the column. */
   isColumnOptional?: boolean;

@@ -1,9 +1,7 @@
 import type { ProblemCollector } from '../problems';
-import { DATE_CONVERSION_HINT, INVALID_CELL } from './cellTypes';
-import type { CellType } from './cellTypes';
+import { type CellType, DATE_CONVERSION_HINT, INVALID_CELL } from './cellTypes';
 import { findHeader } from './findHeader';
-import { locateCell } from './tableRow';
-import type { RawCell, RawTable, TableRow } from './tableRow';
+import { locateCell, type RawCell, type RawTable, type TableRow } from './tableRow';
 
 type Columns = Record<string, CellType<unknown>>;
 

@@ -5,8 +5,7 @@ import { normalizeName } from './normalizeText';
 import { parseTable } from './parseTable';
 import { readCsvTable } from './readCsvTable';
 import { readWorkbook } from './readWorkbook';
-import { OPTIONAL_TABLE_NAMES, TABLE_COLUMNS, TABLE_NAMES } from './tableColumns';
-import type { TableName } from './tableColumns';
+import { OPTIONAL_TABLE_NAMES, TABLE_COLUMNS, TABLE_NAMES, type TableName } from './tableColumns';
 import type { ContentTables, RawTable, TableRow } from './tableRow';
 
 interface TableSet {

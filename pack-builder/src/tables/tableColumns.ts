@@ -3,6 +3,7 @@ import { packContentSchema } from '@yamabiko/schema';
 
 import {
   booleanCell,
+  type CellType,
   defineKeywordCell,
   defineNumberCell,
   idCell,
@@ -15,7 +16,6 @@ import {
   textCell,
   uuidCell,
 } from './cellTypes';
-import type { CellType } from './cellTypes';
 
 const areaFields = packContentSchema.shape.areas.element.shape;
 const pointFields = packContentSchema.shape.points.element.shape;

@@ -6,8 +6,7 @@ import type { Area, TileSet } from '@yamabiko/schema';
 
 import type { ProblemCollector } from '../problems';
 import type { PackFiles } from '../publishing';
-import { isTileInBounds, isTileNearBounds } from './tileCoverage';
-import type { TileAddress } from './tileCoverage';
+import { isTileInBounds, isTileNearBounds, type TileAddress } from './tileCoverage';
 
 interface TileFile extends TileAddress {
   /** The same in the content directory and in the pack. */

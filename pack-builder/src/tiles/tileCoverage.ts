@@ -1,6 +1,10 @@
 /** Decides which Web Mercator tiles an area needs. */
-import { computeTileWidthM, RADIANS_PER_DEGREE } from '@yamabiko/schema';
-import type { BoundingBox } from '@yamabiko/schema';
+import {
+  type BoundingBox,
+  computeTileWidthM,
+  projectLatitude,
+  projectLongitude,
+} from '@yamabiko/schema';
 
 export interface TileAddress {
   zoom: number;
@@ -11,14 +15,6 @@ export interface TileAddress {
 const MARGIN_M = 1000;
 /** Fills a phone's screen at zoom levels where `MARGIN_M` is less than a tile. */
 const MIN_MARGIN_TILES = 2;
-
-function projectLongitude(lon: number): number {
-  return (lon + 180) / 360;
-}
-
-function projectLatitude(lat: number): number {
-  return (1 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / Math.PI) / 2;
-}
 
 export function isTileInBounds(
   { zoom, x, y }: TileAddress,

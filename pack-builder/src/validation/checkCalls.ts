@@ -1,6 +1,5 @@
 import type { ProblemCollector } from '../problems';
-import { locateCell } from '../tables';
-import type { ContentTables } from '../tables';
+import { type ContentTables, locateCell } from '../tables';
 
 /** Warns of a bird without a call. */
 export function checkCalls({ calls, species }: ContentTables, problems: ProblemCollector): void {

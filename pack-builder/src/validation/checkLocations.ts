@@ -1,14 +1,14 @@
 /** Compares each point and beacon with the route of its area. */
 import {
+  type Area,
   computeMetersPerLongitudeDegree,
+  type Coordinate,
   METERS_PER_LATITUDE_DEGREE,
   parseRouteVertices,
 } from '@yamabiko/schema';
-import type { Area, Coordinate } from '@yamabiko/schema';
 
 import type { ProblemCollector } from '../problems';
-import { locateCell, SWAPPED_COORDINATES_HINT } from '../tables';
-import type { ContentTables } from '../tables';
+import { type ContentTables, locateCell, SWAPPED_COORDINATES_HINT } from '../tables';
 
 const MAX_ROUTE_DISTANCE_M = 200;
 

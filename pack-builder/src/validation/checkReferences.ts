@@ -1,9 +1,7 @@
-import { findReferenceProblems } from '@yamabiko/schema';
-import type { PackContent } from '@yamabiko/schema';
+import { findReferenceProblems, type PackContent } from '@yamabiko/schema';
 
 import type { ProblemCollector } from '../problems';
-import { locateCell } from '../tables';
-import type { ContentTables, TableName } from '../tables';
+import { type ContentTables, locateCell, type TableName } from '../tables';
 
 /** The other columns of its row that a field's rule reads. */
 const COLUMN_DEPENDENCIES: Partial<Record<string, string[]>> = {

@@ -1,7 +1,12 @@
 /** Warns of Japanese text that visitors who chose English would see. */
 import type { ProblemCollector } from '../problems';
-import { locateCell, TABLE_COLUMNS, TABLE_NAMES } from '../tables';
-import type { ContentTables, TableRow } from '../tables';
+import {
+  type ContentTables,
+  locateCell,
+  TABLE_COLUMNS,
+  TABLE_NAMES,
+  type TableRow,
+} from '../tables';
 
 const JAPANESE_PATTERN = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u;
 const ENGLISH_SUFFIX = 'En';

@@ -13,7 +13,7 @@ test('a rotated photo with a GPS tag comes out upright, resized and without meta
     .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '36/1 6/1 0/1' } })
     .jpeg()
     .toBuffer();
-  const { fields, files } = await photoConverter.convert(source);
+  const { fields, files } = await photoConverter.convertSource(source);
   const readMetadata = async (path) => {
     const { width, height, exif, xmp, icc } = await sharp(files.get(path)).metadata();
     return { width, height, exif, xmp, icc };
@@ -26,7 +26,7 @@ test('a rotated photo with a GPS tag comes out upright, resized and without meta
 
 test('an SVG is rendered at full size and keeps its transparency', async () => {
   const svg = '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 40 10"><circle r="5"/></svg>';
-  const { fields, files } = await photoConverter.convert(Buffer.from(svg));
+  const { fields, files } = await photoConverter.convertSource(Buffer.from(svg));
   expect(await sharp(files.get(fields.localPath)).metadata()).toMatchObject({
     width: 1200,
     hasAlpha: true,
@@ -34,7 +34,7 @@ test('an SVG is rendered at full size and keeps its transparency', async () => {
 });
 
 test.each(['', 'not an image'])('rejects %j', async (text) => {
-  await expect(photoConverter.convert(Buffer.from(text))).rejects.toThrow(
+  await expect(photoConverter.convertSource(Buffer.from(text))).rejects.toThrow(
     'expected a decodable JPEG',
   );
 });
@@ -56,7 +56,7 @@ test.each([
   ['a HEIC file with a Display P3 profile', () => HEIC_BYTES],
   ['a HEIC file that only names the P3 primaries', () => replaceProfileWithPrimaries(HEIC_BYTES)],
 ])('%s comes out in sRGB', async (_name, createSource) => {
-  const { fields, files } = await photoConverter.convert(await createSource());
+  const { fields, files } = await photoConverter.convertSource(await createSource());
   const pixel = await sharp(files.get(fields.localPath)).raw().toBuffer();
   const deviations = Object.values(SRGB_GREEN).map((value, index) =>
     Math.abs(value - pixel[index]),
@@ -69,7 +69,7 @@ test.each([
   ['HEIC', () => HEIC_BYTES],
 ])('rejects a truncated %s file', async (_name, createSource) => {
   const source = await createSource();
-  await expect(photoConverter.convert(source.subarray(0, -30))).rejects.toThrow(
+  await expect(photoConverter.convertSource(source.subarray(0, -30))).rejects.toThrow(
     'expected a decodable',
   );
 });
