@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { EmptyState, Screen, ScrollPage } from '@/components/ui';
+import { EmptyState, Screen } from '@/components/ui';
 import { DownloadPrompt, useCatalog } from '@/features/content-pack/ui';
 import { COMMON_STRINGS, useLocalizedStrings } from '@/i18n';
 import type { MapsScreenProps } from '@/navigation/routes';
@@ -20,16 +20,23 @@ export function AreaListScreen({ navigation }: MapsScreenProps<'AreaList'>): Rea
       {!areas && <DownloadPrompt title={strings.downloadPrompt} />}
       {areas?.length === 0 && <EmptyState illustration="notFound" title={strings.noAreas} />}
       {areas && areas.length > 0 && (
-        <ScrollPage contentContainerStyle={styles.grid}>
-          {areas.map((area) => (
-            <View key={area.id} style={styles[sizeClass]}>
+        <FlatList
+          // `numColumns` cannot change on a mounted list.
+          key={sizeClass}
+          numColumns={sizeClass === 'tablet' ? 2 : 1}
+          data={areas}
+          initialNumToRender={5}
+          windowSize={5}
+          renderItem={({ item: area }) => (
+            <View style={styles[sizeClass]}>
               <AreaCard
                 area={area}
                 onPress={() => navigation.navigate('AreaMap', { areaId: area.id })}
               />
             </View>
-          ))}
-        </ScrollPage>
+          )}
+          contentContainerStyle={styles.grid}
+        />
       )}
     </Screen>
   );
@@ -37,12 +44,11 @@ export function AreaListScreen({ navigation }: MapsScreenProps<'AreaList'>): Rea
 
 const styles = StyleSheet.create({
   grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'flex-start',
+    alignSelf: 'center',
+    width: '100%',
     maxWidth: 2 * MAX_CONTENT_WIDTH,
-    gap: 0,
     padding: SPACING.sm,
+    paddingBottom: SPACING.xxl,
   },
   phone: { width: '100%', padding: SPACING.sm },
   tablet: { width: '50%', padding: SPACING.sm },
