@@ -61,6 +61,7 @@ function createHarness(audioAutoplay) {
       contentPack.store.setState(createPackState());
       model.requestedCall = null;
     },
+    preloadCall: (value) => service.preloadCall(model.calls[value % model.calls.length]),
     seekTo: (value) => service.seekTo(value),
     setPlaybackRate: (value) => service.setPlaybackRate(value % 2 ? 0.5 : 1),
   };

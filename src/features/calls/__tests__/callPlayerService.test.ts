@@ -44,6 +44,19 @@ test("leaves the audio session, and so the user's music, alone until a call play
   ]);
 });
 
+test('a preloaded call replaces the next clip, and plays without loading again', async () => {
+  const thirdCall = otherBirdSong;
+  callPlayer.openCalls([song, contactCall, thirdCall], { isReturnVisit: false });
+  await playCall(song);
+  callPlayer.preloadCall(thirdCall);
+  await expectPlayingCalls(song);
+  expect(audioPlayer.sounds.map(({ isReleased }) => isReleased)).toEqual([false, true, false]);
+
+  await playCall(thirdCall);
+  await expectPlayingCalls(thirdCall);
+  expect(getSound()).toBe(audioPlayer.sounds[2]);
+});
+
 test('after leaving one bird mid-call, only the next bird sounds, from 0:00 at full speed', async () => {
   const closeFirstBird = openBird();
   callPlayer.setPlaybackRate(0.5);

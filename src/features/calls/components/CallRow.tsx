@@ -16,9 +16,8 @@ export function CallRow({ call, isSelected }: { call: Call; isSelected: boolean 
   const styles = useThemedStyles(themedStyles);
   const language = useLanguage();
   const { isPlaying, actionLabel, togglePlayback } = usePlayToggle(call);
-  const hasFailed = useStore(useAppServices().callPlayer.store, (state) =>
-    state.failedCallIds.includes(call.id),
-  );
+  const { callPlayer } = useAppServices();
+  const hasFailed = useStore(callPlayer.store, (state) => state.failedCallIds.includes(call.id));
   const duration = formatCallDuration(call.durationSec);
   const credit = localizeField(call, 'credit', language);
   const detail = hasFailed ? CALL_STRINGS[language].playbackFailed : credit;
@@ -27,6 +26,7 @@ export function CallRow({ call, isSelected }: { call: Call; isSelected: boolean 
   return (
     <Touchable
       aria-label={[actionLabel, duration, detail].filter(Boolean).join(', ')}
+      onPressIn={() => callPlayer.preloadCall(call)}
       onPress={togglePlayback}
       style={[styles.row, isSelected && styles.selected, hasFailed && styles.failed]}
     >

@@ -33,6 +33,8 @@ export interface CallPlayerService {
    * `isReturnVisit` keeps the selection and the speed, and suppresses autoplay.
    */
   openCalls(calls: readonly Call[], options: { isReturnVisit: boolean }): Unsubscribe;
+  /** Loads a call that is about to be played, in place of the next clip. */
+  preloadCall(call: Call): void;
   /** Resumes the selected call, or starts another from 0:00. */
   playCall(call: Call): void;
   pausePlayback(): void;
@@ -101,12 +103,22 @@ export function createCallPlayerService(dependencies: CallPlayerDependencies): C
       );
   }
 
-  function preloadNextClip(currentCall: Call, catalog: PackCatalog): void {
-    const calls = currentVisit?.calls ?? [currentCall];
-    const call = calls[(calls.indexOf(currentCall) + 1) % calls.length];
-    if (nextClip || call === currentCall || store.getState().failedCallIds.includes(call.id))
-      return;
+  function isCallVisible(call: Call): boolean {
+    return Boolean(currentVisit?.calls.includes(call)) && appLifecycle.getState() === 'active';
+  }
+
+  function preloadCall(call: Call): void {
+    const { catalog } = contentPack.store.getState();
+    const { selectedCall, failedCallIds } = store.getState();
+    if (!catalog || !isCallVisible(call) || failedCallIds.includes(call.id)) return;
+    if (call === selectedCall || call === nextClip?.call) return;
+    releaseNextClip();
     nextClip = { call, playback: createPlayback(call, catalog) };
+  }
+
+  function preloadNextClip(currentCall: Call): void {
+    const calls = currentVisit?.calls ?? [currentCall];
+    if (!nextClip) preloadCall(calls[(calls.indexOf(currentCall) + 1) % calls.length]);
   }
 
   function createPlayback(call: Call, catalog: PackCatalog): CallPlayback {
@@ -117,7 +129,7 @@ export function createCallPlayerService(dependencies: CallPlayerDependencies): C
         if (!isSelected()) return;
         store.setState(progress);
         if (progress.isPlaying) replaceHint('detected', 'possible');
-        preloadNextClip(call, catalog);
+        preloadNextClip(call);
       },
       onPlayIgnored: () => replaceHint('possible', 'detected'),
       onFailure(error): void {
@@ -133,8 +145,7 @@ export function createCallPlayerService(dependencies: CallPlayerDependencies): C
   function loadCall(call: Call): CallPlayback | null {
     const { catalog } = contentPack.store.getState();
     const { selectedCall, playbackRate } = store.getState();
-    const isVisible = currentVisit?.calls.includes(call) && appLifecycle.getState() === 'active';
-    if (!catalog || !isVisible) return null;
+    if (!catalog || !isCallVisible(call)) return null;
     if (playback && call === selectedCall) return playback;
 
     const preloadedPlayback = nextClip?.call === call ? nextClip.playback : null;
@@ -178,6 +189,7 @@ export function createCallPlayerService(dependencies: CallPlayerDependencies): C
         stopPlayback();
       };
     },
+    preloadCall,
     playCall,
     pausePlayback: () => playback?.pause(),
     seekTo(positionSec): void {
