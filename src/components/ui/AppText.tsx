@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { type ColorRole, TEXT_STYLES, type TextVariant, useDesignTokens } from '@/theme';
+import {
+  type ColorRole,
+  defineThemedStyles,
+  TEXT_STYLES,
+  type TextVariant,
+  useThemedStyles,
+} from '@/theme';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -16,13 +22,17 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useDesignTokens();
+  const colorStyles = useThemedStyles(themedColorStyles);
   return (
     <Text
       {...textProps}
-      style={[styles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+      style={[styles[variant], colorStyles[color], isCentered && styles.centered, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({ ...TEXT_STYLES, centered: { textAlign: 'center' } });
+
+const themedColorStyles = defineThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+);

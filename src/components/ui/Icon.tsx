@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, memo, type ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { type ColorRole, ICON_SIZES, useDesignTokens } from '@/theme';
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** A decorative glyph. The control that contains it supplies the accessibility label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = ICON_SIZES.row,
   color = 'primaryText',
@@ -23,7 +23,7 @@ export function Icon({
     return <BirdGlyph size={size} colorValue={colorValue} isFilled={name === 'bird'} />;
   }
   return <Ionicons aria-hidden name={name} size={size} color={colorValue} />;
-}
+});
 
 const BIRD_BODY_PATH =
   'M22.6 7.2 19.9 8.3C20.2 14 17 17.8 11.8 17.8 10 17.8 8.5 17.5 7.2 16.9L1.5 18.3 12.3 6.9C12.7 4.8 14.2 3.4 16.1 3.4 17.8 3.4 19.1 4.4 19.6 6Z';

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '@/components/ui';
@@ -22,7 +22,6 @@ export function FilterBar({
 }: FilterBarProps): ReactElement {
   const styles = useThemedStyles(themedStyles);
   const strings = useLocalizedStrings(GUIDE_STRINGS);
-  const isActive = filterCount > 0;
   return (
     <View style={styles.bar}>
       <View aria-live="polite" style={styles.counts}>
@@ -33,32 +32,44 @@ export function FilterBar({
           </AppText>
         )}
       </View>
-      <Touchable
-        aria-label={
-          isActive
-            ? `${strings.filters}, ${strings.formatSelectedCount(filterCount)}`
-            : strings.filters
-        }
-        onPress={() => onOpenFilters()}
-        style={[styles.button, isActive && styles.activeButton]}
-      >
-        <Icon
-          name={isActive ? 'funnel' : 'funnel-outline'}
-          size={ICON_SIZES.inline}
-          color={isActive ? 'selection' : 'primaryText'}
-        />
-        <AppText variant="label">{strings.filters}</AppText>
-        {isActive && (
-          <View style={styles.badge}>
-            <AppText variant="badge" color="onSelection" isCentered>
-              {filterCount}
-            </AppText>
-          </View>
-        )}
-      </Touchable>
+      <FilterButton filterCount={filterCount} onOpenFilters={onOpenFilters} />
     </View>
   );
 }
+
+const FilterButton = memo(function FilterButton({
+  filterCount,
+  onOpenFilters,
+}: Pick<FilterBarProps, 'filterCount' | 'onOpenFilters'>): ReactElement {
+  const styles = useThemedStyles(themedStyles);
+  const strings = useLocalizedStrings(GUIDE_STRINGS);
+  const isActive = filterCount > 0;
+  return (
+    <Touchable
+      aria-label={
+        isActive
+          ? `${strings.filters}, ${strings.formatSelectedCount(filterCount)}`
+          : strings.filters
+      }
+      onPress={() => onOpenFilters()}
+      style={[styles.button, isActive && styles.activeButton]}
+    >
+      <Icon
+        name={isActive ? 'funnel' : 'funnel-outline'}
+        size={ICON_SIZES.inline}
+        color={isActive ? 'selection' : 'primaryText'}
+      />
+      <AppText variant="label">{strings.filters}</AppText>
+      {isActive && (
+        <View style={styles.badge}>
+          <AppText variant="badge" color="onSelection" isCentered>
+            {filterCount}
+          </AppText>
+        </View>
+      )}
+    </Touchable>
+  );
+});
 
 const BADGE_SIZE = 20;
 

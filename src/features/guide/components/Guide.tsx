@@ -1,5 +1,5 @@
 import type { SpeciesKind } from '@yamabiko/schema';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { EmptyState, useListPadding } from '@/components/ui';
@@ -49,10 +49,10 @@ export function Guide({
   }
   useRequestedQuery(restartSearch);
 
-  function openDialog(): void {
+  const openDialog = useCallback(() => {
     Keyboard.dismiss();
     setIsDialogOpen(true);
-  }
+  }, []);
 
   if (index.species.length === 0)
     return <EmptyState illustration="notFound" title={strings.emptyGuide} />;
