@@ -31,6 +31,8 @@ export default defineConfig<AppOptions & { stateInspector: StateInspector }>({
     { name: 'screenshots', ...scenarioFiles, use: { packSource } },
     {
       name: 'accessibility',
+      // Both languages render the same elements, and English text is the longer.
+      grep: / en /,
       ...scenarioFiles,
       use: { packSource, stateInspector: accessibilityInspector },
     },

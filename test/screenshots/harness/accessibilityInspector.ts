@@ -6,7 +6,7 @@ import type { StateInspector } from './stateInspector';
 const CONTROL_SELECTOR =
   'button, a, input, textarea, [role=button], [role=link], [role=checkbox], [role=radio], [role=switch], [role=slider], [role=tab]';
 
-async function listAxeViolations(page: Page): Promise<string[]> {
+export async function listAxeViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
@@ -17,7 +17,7 @@ async function listAxeViolations(page: Page): Promise<string[]> {
 }
 
 /** Lists controls that are smaller than 44 points, or that extend past the window and cannot scroll. */
-function listUnreachableControls(page: Page): Promise<string[]> {
+export function listUnreachableControls(page: Page): Promise<string[]> {
   return page.locator(CONTROL_SELECTOR).evaluateAll((controls) =>
     controls.flatMap((control) => {
       // Each map marker has a row in the map's panel.
