@@ -70,6 +70,7 @@ export function ElevationChart({
   const pointCenters = separateBadges(
     points.map(({ offsetsM }) => plot.projectOffset(offsetsM[0])),
     POINT_SIZE,
+    width,
   );
 
   return (

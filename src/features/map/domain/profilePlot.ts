@@ -26,24 +26,24 @@ const BOTTOM_MARGIN = 14;
 /** Keeps a nearly level route from looking like a mountain. */
 const MIN_ELEVATION_SPAN_M = 25;
 const SEGMENT_COUNT = 160;
-const MIN_BADGE_SEPARATION = 0.7;
+const MIN_BADGE_SEPARATION = 0.85;
 
-/** Moves each badge vertically until it is clear of those before it, so that near points stay legible. */
-export function separateBadges(centers: readonly PlotPoint[], size: number): PlotPoint[] {
-  const placedCenters: PlotPoint[] = [];
-  for (const { x, y } of centers) {
-    const clearY = [y, y + size, y - size, y + 2 * size].find(
-      (candidateY) =>
-        candidateY >= size / 2 &&
-        candidateY <= PLOT_HEIGHT - size / 2 &&
-        placedCenters.every(
-          (placed) =>
-            Math.hypot(placed.x - x, placed.y - candidateY) >= size * MIN_BADGE_SEPARATION,
-        ),
-    );
-    placedCenters.push({ x, y: clearY ?? y });
-  }
-  return placedCenters;
+/** Shifts each badge right until it is clear of those on its left. Its height stays true. */
+export function separateBadges(
+  centers: readonly PlotPoint[],
+  size: number,
+  plotWidth: number,
+): PlotPoint[] {
+  const separation = size * MIN_BADGE_SEPARATION;
+  const badges = centers.map((center) => ({ ...center }));
+  const sortedBadges = [...badges].sort((first, second) => first.x - second.x);
+  sortedBadges.forEach((badge, index) => {
+    for (const leftBadge of sortedBadges.slice(0, index)) {
+      if (Math.abs(leftBadge.y - badge.y) < separation)
+        badge.x = Math.min(plotWidth, Math.max(badge.x, leftBadge.x + separation));
+    }
+  });
+  return badges;
 }
 
 export function layOutProfile(
