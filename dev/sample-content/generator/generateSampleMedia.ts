@@ -10,12 +10,12 @@ function resolveSourceDirectories(...names: string[]): string[] {
 }
 
 /** Generates the sample's `calls/` and `tiles/` when they are missing or their sources changed. */
-export async function generateSampleMedia(onProgress?: (message: string) => void): Promise<void> {
+export async function generateSampleMedia(onProgress: (message: string) => void): Promise<void> {
   await refreshDirectory({
     outputDirectory: join(SAMPLE_CONTENT_DIRECTORY, 'calls'),
     sourceDirectories: resolveSourceDirectories('calls', 'math'),
     generateFiles(stagingDirectory) {
-      onProgress?.('Synthesizing bird calls');
+      onProgress('Synthesizing bird calls');
       return generateCalls(stagingDirectory);
     },
   });
@@ -23,7 +23,7 @@ export async function generateSampleMedia(onProgress?: (message: string) => void
     outputDirectory: join(SAMPLE_CONTENT_DIRECTORY, 'tiles'),
     sourceDirectories: resolveSourceDirectories('tiles', 'terrain', 'routes', 'math'),
     generateFiles(stagingDirectory) {
-      onProgress?.('Rendering map tiles');
+      onProgress('Rendering map tiles');
       return generateTiles(stagingDirectory);
     },
   });

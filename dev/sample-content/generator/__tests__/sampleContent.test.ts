@@ -4,11 +4,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
+import { buildPack } from '@yamabiko/pack-builder';
 import { computeDistanceM, parseRouteVertices } from '@yamabiko/schema';
 import Papa from 'papaparse';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
-import { buildSamplePack } from '../buildSamplePack';
 import { NOTE_TABLES } from '../calls/generateCalls';
 import { formatRouteFiles } from '../routes/formatRouteFiles';
 import { GENERATOR_DIRECTORY, SAMPLE_CONTENT_DIRECTORY } from '../samplePaths';
@@ -36,7 +36,7 @@ beforeAll(async () => {
     '--output',
     outputDirectory,
   ]);
-  result = await buildSamplePack(outputDirectory);
+  result = await buildPack({ contentDirectory: SAMPLE_CONTENT_DIRECTORY, outputDirectory });
   content = result.content;
 }, COLD_BUILD_TIMEOUT_MS);
 

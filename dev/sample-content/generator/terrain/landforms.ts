@@ -5,12 +5,12 @@
 import { convertToPoint, parsePoints, type Point } from './localPlane';
 import { type Polyline, traceCurve } from './polylines';
 
-export interface SpotHeight {
+interface SpotHeight {
   position: Point;
   elevationM: number;
 }
 
-export interface Peak extends SpotHeight {
+interface Peak extends SpotHeight {
   name: string;
   nameEn: string;
   /** Distance from the summit to the foot of the dome. */

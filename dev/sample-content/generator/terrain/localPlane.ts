@@ -1,5 +1,9 @@
 /** A plane tangent to Mt. Sanbe, in which the terrain, routes and map features are defined. */
-import { type Coordinate, METERS_PER_LATITUDE_DEGREE, RADIANS_PER_DEGREE } from '@yamabiko/schema';
+import {
+  computeMetersPerLongitudeDegree,
+  type Coordinate,
+  METERS_PER_LATITUDE_DEGREE,
+} from '@yamabiko/schema';
 
 /** Metres east and north of `ORIGIN`. */
 export type Point = readonly [x: number, y: number];
@@ -12,8 +16,7 @@ export interface Bounds {
 }
 
 const ORIGIN: Coordinate = { lat: 35.135, lon: 132.62 };
-const METERS_PER_LONGITUDE_DEGREE =
-  METERS_PER_LATITUDE_DEGREE * Math.cos(ORIGIN.lat * RADIANS_PER_DEGREE);
+const METERS_PER_LONGITUDE_DEGREE = computeMetersPerLongitudeDegree(ORIGIN.lat);
 
 export function convertToPoint({ lat, lon }: Coordinate): Point {
   return [

@@ -14,8 +14,8 @@ function projectGradient(column: number, row: number, x: number, y: number, seed
   return GRADIENTS_X[index] * (x - column) + GRADIENTS_Y[index] * (y - row);
 }
 
-function easeQuintic(t: number): number {
-  return t * t * t * (t * (6 * t - 15) + 10);
+function easeQuintic(fraction: number): number {
+  return fraction * fraction * fraction * (fraction * (6 * fraction - 15) + 10);
 }
 
 /** Perlin noise in about [-1, 1], with features about 1 unit wide. */

@@ -5,7 +5,7 @@ import { clampValue, interpolateSpline } from '../math/interpolation';
 export type Polyline = readonly Point[];
 
 /** Returns the distance in metres from `x`, `y` to the nearest line. */
-export type DistanceField = (x: number, y: number) => number;
+type DistanceField = (x: number, y: number) => number;
 
 interface CurveOptions {
   stepM: number;

@@ -1,8 +1,8 @@
-/** The peak names, place names and contour elevations of a tile, as SVG elements. */
+/** The peak names, toponyms and contour elevations of a tile, as SVG elements. */
 import { RADIANS_PER_DEGREE } from '@yamabiko/schema';
 
 import { drawText } from './drawText';
-import { PLACE_NAMES } from './mapFeatures';
+import { TOPONYMS } from './mapFeatures';
 import { getContourIntervalM, INDEX_CONTOUR_PERIOD } from './renderRelief';
 import { isClearOfFeatures, scatterPoints } from './scatterPoints';
 import { formatTilePosition, isNearTile, type Tile } from './tileGrid';
@@ -43,7 +43,7 @@ function listNameLabels({ zoom }: Tile): Label[] {
       ],
     }),
   );
-  const placeLabels = PLACE_NAMES.filter(({ minZoom }) => zoom >= minZoom).map(
+  const toponymLabels = TOPONYMS.filter(({ minZoom }) => zoom >= minZoom).map(
     ({ position, name, nameEn, kind }) => ({
       position,
       color: LABEL_COLORS[kind],
@@ -53,7 +53,7 @@ function listNameLabels({ zoom }: Tile): Label[] {
       ],
     }),
   );
-  return [...placeLabels, ...peakLabels];
+  return [...toponymLabels, ...peakLabels];
 }
 
 function computeGradient([x, y]: Point): Point {

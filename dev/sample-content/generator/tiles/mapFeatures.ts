@@ -1,9 +1,9 @@
-/** The schematic roads, paths, buildings and place names of the sample map. */
+/** The schematic roads, paths, buildings and toponyms of the sample map. */
 import { ROUTE_LINES, traceFootpath } from '../routes/routeLines';
 import { parsePoints, type Point } from '../terrain/localPlane';
 import { type Polyline, traceCurve } from '../terrain/polylines';
 
-export interface PlaceName {
+interface Toponym {
   name: string;
   nameEn: string;
   kind: 'water' | 'land' | 'facility';
@@ -62,26 +62,26 @@ export const BUILDINGS: readonly Polyline[] = [
   '215,655 229,651 232,660 218,664',
 ].map(parsePoints);
 
-function definePlaceName(
+function defineToponym(
   name: string,
   nameEn: string,
-  kind: PlaceName['kind'],
+  kind: Toponym['kind'],
   position: Point,
   minZoom: number,
-): PlaceName {
+): Toponym {
   return { name, nameEn, kind, position, minZoom };
 }
 
-export const PLACE_NAMES: readonly PlaceName[] = [
-  definePlaceName('姫逃池', 'Himenoga Pond', 'water', [35, 2050], 17),
-  definePlaceName('室の内池', 'Muronouchi Pond', 'water', [810, -715], 15),
-  definePlaceName('浮布池', 'Ukinuno Pond', 'water', [-2280, -880], 14),
-  definePlaceName('北の原', 'Kitanohara', 'land', [400, 2300], 14),
-  definePlaceName('西の原', 'Nishinohara', 'land', [-1370, -220], 14),
-  definePlaceName('東の原', 'Higashinohara', 'land', [1950, -430], 15),
-  definePlaceName('室の内', 'Muronouchi', 'land', [430, -280], 15),
-  definePlaceName('三瓶山自然林', 'Old-growth forest', 'land', [470, 1160], 15),
-  definePlaceName('サヒメル', 'Sahimel museum', 'facility', [300, 1975], 16),
-  definePlaceName('青少年交流の家', 'Youth centre', 'facility', [1400, 1745], 16),
-  definePlaceName('観光リフト', 'Chairlift', 'facility', [1590, -340], 16),
+export const TOPONYMS: readonly Toponym[] = [
+  defineToponym('姫逃池', 'Himenoga Pond', 'water', [35, 2050], 17),
+  defineToponym('室の内池', 'Muronouchi Pond', 'water', [810, -715], 15),
+  defineToponym('浮布池', 'Ukinuno Pond', 'water', [-2280, -880], 14),
+  defineToponym('北の原', 'Kitanohara', 'land', [400, 2300], 14),
+  defineToponym('西の原', 'Nishinohara', 'land', [-1370, -220], 14),
+  defineToponym('東の原', 'Higashinohara', 'land', [1950, -430], 15),
+  defineToponym('室の内', 'Muronouchi', 'land', [430, -280], 15),
+  defineToponym('三瓶山自然林', 'Old-growth forest', 'land', [470, 1160], 15),
+  defineToponym('サヒメル', 'Sahimel museum', 'facility', [300, 1975], 16),
+  defineToponym('青少年交流の家', 'Youth centre', 'facility', [1400, 1745], 16),
+  defineToponym('観光リフト', 'Chairlift', 'facility', [1590, -340], 16),
 ];

@@ -5,7 +5,7 @@ import {
   CHAIRLIFT,
   DRIVEWAYS,
   FOOTPATHS,
-  PLACE_NAMES,
+  TOPONYMS,
   ROADS,
 } from './mapFeatures';
 import { type Tile, TILE_SIZE_PX, unprojectPixel } from './tileGrid';
@@ -32,7 +32,7 @@ const POLYGON_BOUNDS = [
   ...BUILDINGS,
   ...CAR_PARKS,
 ].map(computeBounds);
-const NAME_POSITIONS = [...PEAKS, ...PLACE_NAMES].map(({ position }) => position);
+const NAME_POSITIONS = [...PEAKS, ...TOPONYMS].map(({ position }) => position);
 
 /** Tests that no line, polygon or name is within `clearancePx` of `point`. */
 export function isClearOfFeatures(point: Point, tile: Tile, clearancePx: number): boolean {

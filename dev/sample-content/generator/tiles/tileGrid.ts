@@ -1,5 +1,5 @@
 /** Web Mercator tile geometry, and the set of tiles that the sample has. */
-import { RADIANS_PER_DEGREE } from '@yamabiko/schema';
+import { projectLatitude, projectLongitude, RADIANS_PER_DEGREE } from '@yamabiko/schema';
 
 import { ROUTE_LINES } from '../routes/routeLines';
 import {
@@ -39,10 +39,7 @@ const ZOOM_MARGINS = [
 export function projectPoint(point: Point, zoom: number): Pixel {
   const { lat, lon } = convertToCoordinate(point);
   const worldSizePx = TILE_SIZE_PX * 2 ** zoom;
-  return [
-    ((lon + 180) / 360) * worldSizePx,
-    ((1 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / Math.PI) / 2) * worldSizePx,
-  ];
+  return [projectLongitude(lon) * worldSizePx, projectLatitude(lat) * worldSizePx];
 }
 
 export function unprojectPixel([x, y]: Pixel, zoom: number): Point {
