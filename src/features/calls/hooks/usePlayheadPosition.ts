@@ -26,7 +26,7 @@ export function usePlayheadPosition(call: Call): number {
       const elapsedMs = Math.min(clock.getTimeMs() - reportedAtMs, MAX_EXTRAPOLATION_MS);
       if (elapsedMs > 0)
         setEstimate({ reportedSec, offsetSec: (rate * elapsedMs) / MS_PER_SECOND });
-      frameId = requestAnimationFrame(advancePlayhead);
+      if (elapsedMs < MAX_EXTRAPOLATION_MS) frameId = requestAnimationFrame(advancePlayhead);
     });
     return () => {
       cancelAnimationFrame(frameId);
