@@ -108,6 +108,13 @@ test('a distant fix after a long rest adds no walked distance', async () => {
   expect(getTracking(services)).toMatchObject({ distantFixCount: 1, odometer: { walkedM } });
 });
 
+test('a jump to the far side of the route adds no walked distance', async () => {
+  const { device, services } = await startWalk();
+  const farOffsetM = LOOP_ROUTE.lengthM / 2;
+  await walkLoop(device, farOffsetM, farOffsetM + 50);
+  expect(getTracking(services).odometer.walkedM).toBeLessThan(100);
+});
+
 test('an expired walk ignores fixes, and keeps its progress when it is continued', async () => {
   const { device, services, notifications } = await startWalk();
   await walkLoop(device, 20, 300);

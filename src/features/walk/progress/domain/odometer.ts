@@ -15,6 +15,8 @@ const MIN_OFF_ROUTE_SEGMENT_M = 40;
 const MATCH_TOLERANCE_M = 60;
 /** The largest ratio of route distance to straight-line distance that is accepted at any speed. */
 const MAX_SINUOSITY = 2;
+/** A longer straight segment is counted only at walking speed. */
+const MAX_UNTIMED_SEGMENT_M = 300;
 const MAX_ANCHOR_AGE_MS = 120_000;
 
 /** Time spent near the anchor is not travel time, so it cannot make a later jump look walked. */
@@ -38,6 +40,7 @@ export function advanceOnRoute(route: RouteModel, odometer: Odometer, match: Rou
 
   const straightM = computeDistanceM(anchor.coordinate, coordinate);
   const reachM = MATCH_TOLERANCE_M + (timestampMs - anchor.timestampMs) * MAX_SPEED_M_PER_MS;
+  if (straightM > Math.max(reachM, MAX_UNTIMED_SEGMENT_M)) return { walkedM, anchor: nextAnchor };
   let segmentM = straightM;
   if (!anchor.position) {
     if (straightM > reachM) segmentM = 0;
