@@ -21,7 +21,7 @@ export interface MapMarker extends Coordinate {
   /** Absent on a decorative marker. */
   accessibilityLabel?: string;
   isPressable?: boolean;
-  /** Draws the marker to the right of its coordinate, clear of another marker there. */
+  /** Draws it clear of another marker: a callout below its coordinate, any other to the right. */
   isDisplaced?: boolean;
   /** Clockwise from north. */
   rotationDeg?: number;

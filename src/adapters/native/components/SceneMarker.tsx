@@ -6,8 +6,15 @@ import { getMarkerFrame, SceneMarkerView } from './SceneMarkerView';
 import type { MapMarker } from '../../mapRenderer';
 
 /** Android draws a marker into a bitmap, so the key changes with its appearance to redraw it. */
-export function getMarkerKey({ id, shape, label, fillColor, rotationDeg }: MapMarker): string {
-  return [id, shape, label, fillColor, rotationDeg].join('|');
+export function getMarkerKey({
+  id,
+  shape,
+  label,
+  fillColor,
+  rotationDeg,
+  isDisplaced,
+}: MapMarker): string {
+  return [id, shape, label, fillColor, rotationDeg, isDisplaced].join('|');
 }
 
 interface SceneMarkerProps extends MapMarker {

@@ -29,15 +29,23 @@ const MARKER_FRAMES: Record<MapMarker['shape'], Omit<MarkerFrame, 'anchorX'>> = 
 
 export function getMarkerFrame({ shape, isDisplaced }: MapMarker): MarkerFrame {
   const frame = MARKER_FRAMES[shape];
+  if (shape === 'callout' && isDisplaced)
+    return { ...frame, anchorX: frame.width / 2, anchorY: frame.height - frame.anchorY };
   return { ...frame, anchorX: isDisplaced ? 0 : frame.width / 2 };
 }
 
 export function SceneMarkerView(marker: MapMarker): ReactElement {
   const { width, height } = MARKER_FRAMES[marker.shape];
+  const isCallout = marker.shape === 'callout';
   return (
     <View
       collapsable={false}
-      style={[styles.frame, { width, height }, marker.shape === 'callout' && styles.calloutFrame]}
+      style={[
+        styles.frame,
+        { width, height },
+        isCallout && styles.calloutFrame,
+        isCallout && marker.isDisplaced && styles.invertedFrame,
+      ]}
     >
       <MarkerShape {...marker} />
     </View>
@@ -106,6 +114,7 @@ const styles = StyleSheet.create({
   halo: { position: 'absolute', width: 36, height: 36, borderRadius: RADII.pill, opacity: 0.22 },
   arrow: { width: 6, height: 6, borderTopWidth: 2, borderLeftWidth: 2 },
   calloutFrame: { justifyContent: 'flex-end' },
+  invertedFrame: { flexDirection: 'column-reverse' },
   callout: {
     height: 23,
     justifyContent: 'center',

@@ -9,6 +9,7 @@ import { useMapColors } from '@/theme';
 import type { LivePosition } from './useLivePosition';
 import type { MapCameraState } from './useMapCamera';
 import { type BeaconSpot, createBeaconIndex, listBeaconSpots } from '../domain/beaconClusters';
+import { positionCallout } from '../domain/calloutPlacement';
 import { computeMinZoom, MAX_ZOOM, type Viewport } from '../domain/mapCamera';
 import { buildArrowMarkers, buildEndMarkers, buildRouteLines } from '../domain/routeOverlay';
 import {
@@ -61,13 +62,15 @@ export function useMapScene({
     () => listBeaconSpots(beaconIndex, points, zoomLevel, colors, language),
     [beaconIndex, points, zoomLevel, colors, language],
   );
-  const fixedMarkers = useMemo(
-    () => [
-      ...buildPointMarkers(points, selectedPointId, colors, language),
-      ...buildEndMarkers(route, direction, colors, language),
-    ],
-    [points, selectedPointId, route, direction, colors, language],
-  );
+  const fixedMarkers = useMemo(() => {
+    const pointMarkers = buildPointMarkers(points, selectedPointId, colors, language);
+    const obstacles = [...pointMarkers, ...beaconSpots.map(({ marker }) => marker)];
+    const endMarkers = buildEndMarkers(route, direction, colors, language);
+    return [
+      ...pointMarkers,
+      ...endMarkers.map((callout) => positionCallout(callout, obstacles, camera.zoom)),
+    ];
+  }, [points, selectedPointId, beaconSpots, camera.zoom, route, direction, colors, language]);
   const lines = useMemo(
     () => buildRouteLines(route, routePosition, colors),
     [route, routePosition, colors],
