@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { DesignTokensProvider } from '@/theme';
 
 import { AppPage } from './browser/page/AppPage';
+import { closeOnEscape } from './browser/page/closeOnEscape';
 import { expandPanelOnScroll } from './browser/page/expandPanelOnScroll';
 import { guardDoubleClicks } from './browser/page/guardDoubleClicks';
 import { selectPageLayout } from './browser/page/pageLayout';
@@ -17,6 +18,7 @@ import { startBrowserApp } from './browser/startBrowserApp';
 const layout = selectPageLayout();
 document.documentElement.dataset.layout = layout;
 guardDoubleClicks();
+closeOnEscape();
 expandPanelOnScroll();
 // The wide page runs no app itself: its iframe loads this entry again.
 const startupStore = layout === 'wide' ? null : startBrowserApp();

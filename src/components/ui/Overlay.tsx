@@ -54,6 +54,7 @@ export function OverlayBackdrop({ onClose }: Pick<OverlayProps, 'onClose'>): Rea
   const handlePress = useGuardedPress(() => onClose());
   return (
     <Pressable
+      testID="overlay-backdrop"
       aria-hidden
       accessible={false}
       tabIndex={-1}

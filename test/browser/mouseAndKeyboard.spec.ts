@@ -51,3 +51,21 @@ test('the mouse wheel and keyboard focus expand the map panel', async ({ page, s
   await pointRow.focus();
   await expect(toggle).toHaveAttribute('aria-expanded', 'true');
 });
+
+test('Escape closes the simulator, then the sighting form beneath it', async ({
+  page,
+  simulator,
+}) => {
+  await page.goto('/');
+  await simulator.completeSetup();
+  await openTab(page, 'Birds');
+  await getButton(page, /^Japanese Bush Warbler/).click();
+  await getButton(page, 'Mark as seen').click();
+  await getButton(page, 'Simulator').click();
+
+  await page.keyboard.press('Escape');
+  await expect(getButton(page, 'Back to app')).toBeHidden();
+  await expect(getButton(page, 'Save')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(getButton(page, 'Save')).toBeHidden();
+});
