@@ -22,7 +22,7 @@ export function startBundler({ isPhone, hostname, port, serverUrl }: BundlerOpti
   const targetArguments = isPhone ? ['--dev-client', '--lan'] : ['--web', '--localhost'];
   const targetEnvironment = isPhone
     ? { REACT_NATIVE_PACKAGER_HOSTNAME: hostname }
-    : { BROWSER: 'none', EXPO_UNSTABLE_HEADLESS: '1' };
+    : { BROWSER: 'none', EXPO_UNSTABLE_HEADLESS: '1', EXPO_NO_WEB_SETUP: '0' };
   return spawn(
     process.execPath,
     [EXPO_CLI_PATH, 'start', ...targetArguments, '--port', String(port)],

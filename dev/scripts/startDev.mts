@@ -32,6 +32,7 @@ async function startDev({ phone: isPhone }: { phone: boolean }): Promise<void> {
   if (!isPhone) server.register(fastifyCors, { origin: appUrl });
   await server.listen({ host: isPhone ? '0.0.0.0' : 'localhost', port: serverPort });
 
+  if (!isPhone) console.log('Bundling the app. The first run takes about a minute.');
   const bundler = startBundler({ isPhone, hostname, port: appPort, serverUrl });
   bundler.once('exit', (exitCode) => process.exit(bundler.killed ? 0 : (exitCode ?? 1)));
   for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit'])
