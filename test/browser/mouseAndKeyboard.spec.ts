@@ -48,7 +48,7 @@ test('the mouse wheel and keyboard focus expand the map panel', async ({ page, s
 
   const pointRow = getButton(page, /^2\. /);
   await expect(pointRow).not.toBeInViewport();
-  await pointRow.focus();
+  for (let stepIndex = 0; stepIndex < 3; stepIndex += 1) await page.keyboard.press('Tab');
   await expect(toggle).toHaveAttribute('aria-expanded', 'true');
 });
 

@@ -5,7 +5,10 @@ const TOGGLE_SELECTOR = '[data-testid="map-panel-toggle"]';
  * gesture: they scroll the lowered panel's content, or the container that clips the panel.
  */
 export function expandPanelOnScroll(): void {
+  let lastInputType = 'pointerdown';
+
   function handleScroll({ target }: Event): void {
+    if (lastInputType === 'pointerdown') return;
     const toggle = document.querySelector<HTMLElement>(TOGGLE_SELECTOR);
     if (!toggle || !(target instanceof HTMLElement) || target.scrollTop === 0) return;
     if (target.contains(toggle)) target.scrollTop = 0;
@@ -13,5 +16,7 @@ export function expandPanelOnScroll(): void {
     if (toggle.ariaExpanded === 'false') toggle.click();
   }
 
+  for (const type of ['pointerdown', 'wheel', 'keydown'])
+    document.addEventListener(type, () => (lastInputType = type), { capture: true });
   document.addEventListener('scroll', handleScroll, { capture: true });
 }

@@ -9,8 +9,8 @@ import { SPACING, useDesignTokens } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { WindowOverlay } from './WindowOverlay';
 import { useGuardedPress } from './useGuardedPress';
+import { WindowOverlay } from './WindowOverlay';
 
 export interface OverlayProps {
   title: string;
