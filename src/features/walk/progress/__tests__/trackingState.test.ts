@@ -64,6 +64,11 @@ describe('progress', () => {
     });
   });
 
+  test('standing still adds no distance', () => {
+    const { state } = replayDistances(Array(60).fill(0));
+    expect([state.odometer.walkedM, state.position.offsetM]).toEqual([0, 1000]);
+  });
+
   test('a loop that starts 5 m nearer its last vertex than its first is at about 0%', () => {
     const route = createRouteModel([
       ...LOOP.vertices.slice(0, -1),

@@ -19,7 +19,7 @@ export interface Observation extends Coordinate {
 }
 
 export interface RouteMatch {
-  /** The most probable state. */
+  /** The most probable state, less its lead over the fix. */
   cellIndex: number;
   direction: TravelDirection;
   /** The plausible cells in route order, scaled so that the most probable state has weight 1. */
@@ -35,9 +35,29 @@ const MIN_STANDARD_DEVIATION_M = 14;
 const SEARCH_DEVIATION_COUNT = 3;
 const MIN_CELL_WEIGHT = 1e-6;
 const MAX_STEP_COUNT = 5;
+const MAX_LEAD_CELL_COUNT = 5;
 
 function getStandardDeviationM({ accuracyM }: Observation): number {
   return Math.max(MIN_STANDARD_DEVIATION_M, accuracyM);
+}
+
+/** The motion model expects walking, so at rest its estimate leads the fix. Steps back towards it. */
+function removeLead(
+  route: RouteModel,
+  estimatedIndex: number,
+  direction: TravelDirection,
+  fix: Coordinate,
+): number {
+  let cellIndex = estimatedIndex;
+  while (
+    Math.abs(cellIndex - estimatedIndex) < MAX_LEAD_CELL_COUNT &&
+    route.cells[cellIndex - direction] &&
+    computeCellDistanceM(route, cellIndex - direction, fix) <
+      computeCellDistanceM(route, cellIndex, fix)
+  ) {
+    cellIndex -= direction;
+  }
+  return cellIndex;
 }
 
 /** Multiplies `prior` in place by the likelihood of the observation, then normalizes and prunes it. */
@@ -67,7 +87,8 @@ function applyObservation(
     if (cell.forward + cell.reverse >= MIN_CELL_WEIGHT) belief.push(cell);
   }
   const direction = bestCell.forward >= bestCell.reverse ? 1 : -1;
-  return { cellIndex: bestCell.cellIndex, direction, belief, timestampMs, hasOutlier: false };
+  const cellIndex = removeLead(route, bestCell.cellIndex, direction, observation);
+  return { cellIndex, direction, belief, timestampMs, hasOutlier: false };
 }
 
 /**
