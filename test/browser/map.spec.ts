@@ -162,3 +162,21 @@ test('offline, a missing tile shows its ancestor, and pack text stays text', asy
   await expect(getButton(page, markup)).toHaveText('2');
   await expect(page.getByAltText('injected')).toHaveCount(0);
 });
+
+test('the panel expands while it is still resizing for a walk that has just started', async ({
+  page,
+  simulator,
+}) => {
+  await openAreaMap(page, simulator);
+  const toggle = getButton(page, 'Route details');
+  for (const delayMs of [0, 150, 300, 500]) {
+    await getButton(page, 'Start walk').click();
+    await page.waitForTimeout(delayMs);
+    await toggle.dispatchEvent('click');
+    await expect.poll(async () => (await toggle.boundingBox())!.y).toBeLessThan(250);
+    await expect(toggle).toHaveAttribute('aria-expanded', 'true');
+    await toggle.click();
+    await expect.poll(async () => (await toggle.boundingBox())!.y).toBeGreaterThan(400);
+    await getButton(page, 'Stop').click();
+  }
+});

@@ -7,7 +7,6 @@ import {
   type ReactElement,
   type ReactNode,
   type Ref,
-  useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -77,11 +76,17 @@ export function MapPanel({
   );
 
   // A changing `index` prop would make the sheet write to a shared value during render.
-  useEffect(() => void sheetRef.current?.snapToIndex(snapIndex), [snapIndex]);
-  useHardwareBack(isExpanded, () => setSnapIndex(RESTING_INDEX));
-  useImperativeHandle(ref, () => ({
-    revealMap: () => setSnapIndex((index) => Math.min(index, RESTING_INDEX)),
-  }));
+  function snapPanel(index: number): void {
+    setSnapIndex(index);
+    sheetRef.current?.snapToIndex(index);
+  }
+
+  function revealMap(): void {
+    if (isExpanded) snapPanel(RESTING_INDEX);
+  }
+
+  useHardwareBack(isExpanded, revealMap);
+  useImperativeHandle(ref, () => ({ revealMap }));
 
   function handleSnap(index: number): void {
     if (index >= 0) setSnapIndex(index);
@@ -120,7 +125,7 @@ export function MapPanel({
           testID="map-panel-toggle"
           aria-label={strings.routeDetails}
           aria-expanded={isExpanded}
-          onPress={() => setSnapIndex(isExpanded ? RESTING_INDEX : EXPANDED_INDEX)}
+          onPress={() => snapPanel(isExpanded ? RESTING_INDEX : EXPANDED_INDEX)}
           style={StyleSheet.absoluteFill}
         >
           <View style={styles.handle} />
