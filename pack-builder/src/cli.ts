@@ -1,4 +1,6 @@
 /** `npm run pack:build` */
+import { resolve } from 'node:path';
+
 import { Command } from 'commander';
 
 import { runBuildCommand } from './runBuildCommand';
@@ -8,6 +10,9 @@ interface CommandOptions {
   cache?: string;
   dryRun: boolean;
 }
+
+/** npm runs a script in the project's root, and sets INIT_CWD to where the command was typed. */
+const callerDirectory = process.env.INIT_CWD ?? '.';
 
 await new Command('npm run pack:build --')
   .description('Validate a content directory and publish it as the next pack version.')
@@ -21,9 +26,9 @@ await new Command('npm run pack:build --')
     if (!output && !dryRun)
       command.error("error: required option '--output <packDirectory>' not specified");
     const isSuccessful = await runBuildCommand({
-      contentDirectory,
-      outputDirectory: output,
-      cacheDirectory: cache,
+      contentDirectory: resolve(callerDirectory, contentDirectory),
+      outputDirectory: resolve(callerDirectory, output),
+      cacheDirectory: cache && resolve(callerDirectory, cache),
       isDryRun: dryRun,
     });
     process.exitCode = isSuccessful ? 0 : 1;

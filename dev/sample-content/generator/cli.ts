@@ -4,6 +4,7 @@ import { Command } from 'commander';
 
 import { generateSampleMedia } from './generateSampleMedia';
 import { SAMPLE_CONTENT_DIRECTORY } from './samplePaths';
+import { resolveUserPath } from '../../scripts/projectPaths';
 
 await new Command('npm run sample:build --')
   .description('Generate the sample media and publish the sample as the next pack version.')
@@ -13,7 +14,7 @@ await new Command('npm run sample:build --')
     await generateSampleMedia(console.log);
     const isSuccessful = await runBuildCommand({
       contentDirectory: SAMPLE_CONTENT_DIRECTORY,
-      outputDirectory: options.output,
+      outputDirectory: resolveUserPath(options.output),
     });
     process.exitCode = isSuccessful ? 0 : 1;
   })

@@ -33,7 +33,7 @@ const EXPECTED_PERMISSIONS = [
 
 /** Merges the linked libraries' permissions as Gradle does. Their Maven dependencies are not read. */
 async function listMergedPermissions(appManifest: AndroidManifest): Promise<string[]> {
-  const libraryManifests = await Promise.all(
+  const dependencyManifests = await Promise.all(
     (await listAndroidLibraryDirectories())
       .map((directory) => path.join(directory, 'src/main/AndroidManifest.xml'))
       .filter((manifestPath) => existsSync(manifestPath))
@@ -42,7 +42,7 @@ async function listMergedPermissions(appManifest: AndroidManifest): Promise<stri
           configPlugins.XML.readXMLAsync({ path: manifestPath }) as Promise<AndroidManifest>,
       ),
   );
-  const declarations = [appManifest, ...libraryManifests]
+  const declarations = [appManifest, ...dependencyManifests]
     .flatMap(({ manifest }) => [
       ...(manifest['uses-permission'] ?? []),
       ...(manifest['uses-permission-sdk-23'] ?? []),

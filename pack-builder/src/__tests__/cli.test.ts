@@ -8,7 +8,7 @@ import { createBuildOptions } from './contentFixture';
 
 const CLI_PATH = fileURLToPath(new URL('../cli.ts', import.meta.url));
 
-function runCli({ contentDirectory, outputDirectory, cacheDirectory }, ...flags) {
+function runCli({ contentDirectory, outputDirectory, cacheDirectory, callerDirectory }, ...flags) {
   return spawnSync(
     process.execPath,
     [
@@ -22,7 +22,7 @@ function runCli({ contentDirectory, outputDirectory, cacheDirectory }, ...flags)
       cacheDirectory,
       ...flags,
     ],
-    { encoding: 'utf8' },
+    { encoding: 'utf8', env: { ...process.env, INIT_CWD: callerDirectory } },
   );
 }
 
@@ -46,4 +46,13 @@ test('invalid content exits with status 1 and no stack trace', async () => {
       /\nerror: species.csv: expected this file.*\nerrors: 1, warnings: \d+\nNothing was published.\n$/,
     ),
   });
+});
+
+test('a relative path starts from the directory where the command was typed', async () => {
+  const options = await createBuildOptions();
+  const result = runCli(
+    { ...options, contentDirectory: '.', callerDirectory: options.contentDirectory },
+    '--dry-run',
+  );
+  expect(result).toMatchObject({ status: 0, stdout: expect.stringContaining('species: 2') });
 });
