@@ -4,6 +4,6 @@ export type SqlValue = string | number | null;
 export interface Database {
   /** Executes one or more statements that have no parameters. */
   executeScript(sql: string): Promise<void>;
-  runStatement(sql: string, parameters?: SqlValue[]): Promise<{ changedRowCount: number }>;
+  runStatement(sql: string, parameters?: SqlValue[]): Promise<void>;
   queryRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
 }

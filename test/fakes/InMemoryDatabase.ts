@@ -8,9 +8,8 @@ export class InMemoryDatabase implements Database {
 
   executeScript = async (sql: string) => void (await this.connection).exec(sql);
 
-  runStatement = async (sql: string, parameters: SqlValue[] = []) => ({
-    changedRowCount: (await this.connection).run(sql, parameters).getRowsModified(),
-  });
+  runStatement = async (sql: string, parameters: SqlValue[] = []) =>
+    void (await this.connection).run(sql, parameters);
 
   queryRows = async <Row>(sql: string, parameters: SqlValue[] = []) => {
     const statement = (await this.connection).prepare(sql, parameters);

@@ -19,8 +19,7 @@ export function createSqliteDatabase(): Database {
   return {
     executeScript: async (sql) => (await getConnection()).execAsync(sql),
     async runStatement(sql, parameters = []) {
-      const { changes } = await (await getConnection()).runAsync(sql, parameters);
-      return { changedRowCount: changes };
+      await (await getConnection()).runAsync(sql, parameters);
     },
     queryRows: async <Row>(sql: string, parameters: SqlValue[] = []) =>
       (await getConnection()).getAllAsync<Row>(sql, parameters),

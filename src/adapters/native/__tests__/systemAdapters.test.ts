@@ -76,7 +76,7 @@ test('the database retries a failed open, then shares one connection', async () 
       database.runStatement('DELETE FROM walks'),
       database.queryRows('SELECT ? AS id', [7]),
     ]),
-  ).toEqual([{ changedRowCount: 2 }, [{ id: 7 }]]);
+  ).toEqual([undefined, [{ id: 7 }]]);
   expect(openDatabaseAsync).toHaveBeenCalledTimes(2);
 });
 
