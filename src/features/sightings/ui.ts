@@ -1,5 +1,5 @@
 export { SpeciesSightingList } from './components/SpeciesSightingList';
-export { SpeciesSummary } from './components/SpeciesSummary';
+export { SpeciesSummaryCells } from './components/SpeciesSummary';
 export { useSeenSpeciesIds } from './hooks/useSeenSpeciesIds';
 export { useSightingCount } from './hooks/useSightingCount';
 export { useWalkAreaId } from './hooks/useWalkAreaId';

@@ -9,8 +9,8 @@ import { useSeenSpeciesIds } from '@/features/sightings/ui';
 
 import { SpeciesRow } from './SpeciesRow';
 
-/** About three rows are rendered ahead. A keystroke can replace every rendered row. */
-const DRAW_DISTANCE = 150;
+/** About two rows are rendered ahead. A keystroke can replace every rendered row. */
+const DRAW_DISTANCE = 100;
 
 interface SpeciesListProps {
   /** A new array scrolls the list to its start. */

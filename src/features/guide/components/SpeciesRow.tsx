@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 
 import { Icon, Touchable } from '@/components/ui';
 import { getSpeciesName } from '@/features/content-pack';
-import { SpeciesSummary } from '@/features/sightings/ui';
+import { SpeciesSummaryCells } from '@/features/sightings/ui';
 import { useLanguage } from '@/i18n';
 import { defineThemedStyles, ICON_SIZES, RADII, SHADOWS, SPACING, useThemedStyles } from '@/theme';
 
@@ -34,13 +34,18 @@ export const SpeciesRow = memo(function SpeciesRow({
       onPress={() => onPress(species.id)}
       style={styles.row}
     >
-      <SpeciesSummary species={species}>{isSeen ? SEEN_ICON : CHEVRON_ICON}</SpeciesSummary>
+      <SpeciesSummaryCells species={species}>
+        {isSeen ? SEEN_ICON : CHEVRON_ICON}
+      </SpeciesSummaryCells>
     </Touchable>
   );
 });
 
 const themedStyles = defineThemedStyles(({ colors }) => ({
   row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
     marginBottom: SPACING.sm,
     padding: SPACING.md,
     borderRadius: RADII.row,

@@ -17,11 +17,20 @@ interface SpeciesSummaryProps {
 }
 
 /** A species' thumbnail and names in one row. */
-export function SpeciesSummary({ species, children }: SpeciesSummaryProps): ReactElement {
+export function SpeciesSummary(props: SpeciesSummaryProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <SpeciesSummaryCells {...props} />
+    </View>
+  );
+}
+
+/** The content of `SpeciesSummary`, for a parent that is already a row. */
+export function SpeciesSummaryCells({ species, children }: SpeciesSummaryProps): ReactElement {
   const name = getSpeciesName(species, useLanguage());
   const { kind, nameJa, scientificName, photoIds = [] } = species;
   return (
-    <View style={styles.row}>
+    <>
       <SpeciesPhoto species={{ kind, photoIds }} style={styles.thumbnail} />
       <View style={styles.names}>
         <AppText variant="rowTitle">{name}</AppText>
@@ -31,7 +40,7 @@ export function SpeciesSummary({ species, children }: SpeciesSummaryProps): Reac
         </AppText>
       </View>
       {children}
-    </View>
+    </>
   );
 }
 
