@@ -1,7 +1,7 @@
 /** Gives components the services that the entry point created. */
 import { createContext, use } from 'react';
 
- 
+// eslint-disable-next-line import/no-restricted-paths -- A type import adds no runtime dependency.
 import type { AppServices } from '@/createAppServices';
 
 export const AppServicesContext = createContext<AppServices | null>(null);
