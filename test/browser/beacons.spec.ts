@@ -173,7 +173,7 @@ test('starting a second walk asks to end the first', async ({ page }) => {
   await getButton(page, 'Back').click();
   await openArea(page, 'Summit Trail');
   await getButton(page, 'Start walk').click();
-  await expect(getText(page, /your walk in Pond Loop/)).toBeVisible();
+  await expect(getText(page, /^Your walk in Pond Loop is still in progress/)).toBeVisible();
   await getButton(page, 'Cancel').click();
   await expect(getText(page, 'Guidance starts with your walk')).toBeVisible();
   await getButton(page, 'Start walk').click();
