@@ -1,6 +1,6 @@
 import type { Species } from '@yamabiko/schema';
 import { Image } from 'expo-image';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui';
@@ -27,30 +27,47 @@ export function PackPhoto({
   style,
 }: PackPhotoProps): ReactElement {
   const styles = useThemedStyles(themedStyles);
+  // A recycled list row shows its new text first, and hides the previous photo meanwhile.
+  const deferredPhotoId = useDeferredValue(photoId);
+  return (
+    <View
+      aria-hidden
+      style={[styles.frame, style, deferredPhotoId !== photoId && styles.staleFrame]}
+    >
+      <PhotoContent
+        photoId={deferredPhotoId}
+        isThumbnail={isThumbnail}
+        fallbackIcon={fallbackIcon}
+      />
+    </View>
+  );
+}
+
+const PhotoContent = memo(function PhotoContent({
+  photoId,
+  isThumbnail,
+  fallbackIcon,
+}: Required<Omit<PackPhotoProps, 'style'>>): ReactElement | null {
   const catalog = useCatalog();
   const photo = photoId ? catalog?.getPhoto(photoId) : undefined;
   const uri = useMediaUri((isThumbnail && photo?.thumbnailPath) || photo?.localPath);
   const [failedUri, setFailedUri] = useState<string | null>(null);
+  if (!photo || uri === failedUri)
+    return <Icon name={fallbackIcon} size={ICON_SIZES.large} color="actionText" />;
+  if (uri === undefined) return null;
   return (
-    <View aria-hidden style={[styles.frame, style]}>
-      {(!photo || uri === failedUri) && (
-        <Icon name={fallbackIcon} size={ICON_SIZES.large} color="actionText" />
-      )}
-      {uri !== undefined && uri !== failedUri && (
-        <Image
-          source={{ uri }}
-          alt=""
-          recyclingKey={uri}
-          cachePolicy="memory"
-          contentFit="cover"
-          transition={isThumbnail ? 0 : FADE_DURATION_MS}
-          onError={() => setFailedUri(uri)}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </View>
+    <Image
+      source={{ uri }}
+      alt=""
+      recyclingKey={uri}
+      cachePolicy="memory"
+      contentFit="cover"
+      transition={isThumbnail ? 0 : FADE_DURATION_MS}
+      onError={() => setFailedUri(uri)}
+      style={StyleSheet.absoluteFill}
+    />
   );
-}
+});
 
 interface SpeciesPhotoProps extends Pick<PackPhotoProps, 'isThumbnail' | 'style'> {
   species: Pick<Species, 'kind' | 'photoIds'>;
@@ -79,4 +96,5 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.actionTint,
   },
+  staleFrame: { opacity: 0 },
 }));
