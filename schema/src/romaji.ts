@@ -74,3 +74,8 @@ export function foldPartialRomaji(romaji: string): string[] {
     .filter((alternative) => !alternative.includes(foldedRomaji));
   return [foldedRomaji, ...alternatives];
 }
+
+/** False for text that no folded romaji contains: "l", "q", "x" or a cluster such as "gr". */
+export function isPossibleRomaji(foldedText: string): boolean {
+  return !/[lqx]|([^aeioun])(?!\1)[^aeiouchsy]/.test(foldedText);
+}

@@ -1,6 +1,7 @@
 /** Search and sort keys of a species, which the pack builder precomputes. */
 import { z } from 'zod';
 
+import { buildLetterRanks } from './matchRanks';
 import { foldRomaji, romanizeKana } from './romaji';
 
 /**
@@ -14,6 +15,11 @@ const searchKeysSchema = z.object({
   ascii: z.string(),
   /** The reading and the family in folded romaji. */
   romaji: z.string(),
+  /** The ranks of the queries "a" to "z", which match nearly every species, several times each. */
+  letterRanks: z
+    .string()
+    .regex(/^[0-5]{26}$/)
+    .optional(),
   /** The species' index among the pack's species, in each sort order. */
   gojuonIndex: z.uint32(),
   alphabeticalIndex: z.uint32(),
@@ -27,7 +33,7 @@ export const searchFieldsSchema = z.object({
 
 export type SearchKeys = z.infer<typeof searchKeysSchema>;
 type SearchFields = Required<z.infer<typeof searchFieldsSchema>>;
-type TextKeys = Pick<SearchKeys, 'japanese' | 'ascii' | 'romaji'>;
+type TextKeys = Omit<SearchKeys, 'gojuonIndex' | 'alphabeticalIndex'>;
 
 interface SpeciesNames {
   nameJa: string;
@@ -111,13 +117,16 @@ function buildTextKeys(species: SpeciesNames, nameRomaji: string): TextKeys {
   const otherRomaji = [...listSuffixesInsideLongVowels(romaji), ...familyRomaji]
     .map(extractAscii)
     .map(foldRomaji);
+  const asciiKey = joinValues(
+    [...names.map(extractAscii), foldedName],
+    [...families.map(extractAscii), ...otherRomaji],
+  );
+  const romajiKey = joinValues([foldedName], otherRomaji);
   return {
     japanese: joinValues(names.filter(hasNonAscii), families.filter(hasNonAscii)),
-    ascii: joinValues(
-      [...names.map(extractAscii), foldedName],
-      [...families.map(extractAscii), ...otherRomaji],
-    ),
-    romaji: joinValues([foldedName], otherRomaji),
+    ascii: asciiKey,
+    romaji: romajiKey,
+    letterRanks: buildLetterRanks(asciiKey, romajiKey),
   };
 }
 

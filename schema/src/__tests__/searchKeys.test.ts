@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { toKatakana } from 'wanakana';
 
-import { foldPartialRomaji, foldRomaji } from '../romaji';
+import { foldPartialRomaji, foldRomaji, isPossibleRomaji, romanizeKana } from '../romaji';
 import { addSearchFields, normalizeSearchText, romanizeReading } from '../searchKeys';
 
 const PARAMETERS = { seed: 1, numRuns: 500 };
@@ -90,6 +90,20 @@ describe('romaji folding', () => {
   it('lists each syllable that a trailing consonant can start', () => {
     expect(foldPartialRomaji('koz')).toEqual(['koz', 'koj']);
     expect(foldPartialRomaji('bush')).toEqual(['bush']);
+  });
+
+  it('accepts the romaji of every pair of kana as possible', () => {
+    const kana = Array.from({ length: 0x56 }, (_value, index) =>
+      String.fromCharCode(0x3041 + index),
+    );
+    const spellings = kana.flatMap((first) =>
+      kana.map((second) => foldRomaji(romanizeKana(first + second).replace(/[^a-z]/g, ''))),
+    );
+    expect(spellings.filter((spelling) => !isPossibleRomaji(spelling))).toEqual([]);
+  });
+
+  it.each(['gren', 'lark', 'stork', 'ibex'])('rejects %s as romaji', (text) => {
+    expect(isPossibleRomaji(text)).toBe(false);
   });
 });
 

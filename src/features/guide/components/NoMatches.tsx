@@ -7,7 +7,7 @@ import { Button, EmptyState } from '@/components/ui';
 import type { PackCatalog } from '@/features/content-pack';
 import { COMMON_STRINGS, useLanguage } from '@/i18n';
 
-import { searchSpecies } from '../domain/speciesIndex';
+import { searchSpecies } from '../domain/searchSpecies';
 import type { GuideScreenProps } from '../hooks/useRequestedQuery';
 import { useSpeciesIndex } from '../hooks/useSpeciesIndex';
 import { GUIDE_STRINGS } from '../strings';

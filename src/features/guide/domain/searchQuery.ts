@@ -2,6 +2,7 @@
 import {
   foldPartialRomaji,
   hasNonAscii,
+  isPossibleRomaji,
   normalizeSearchText,
   romanizeKana,
 } from '@yamabiko/schema';
@@ -13,11 +14,18 @@ export interface KeySubstring {
   text: string;
 }
 
+interface Spelling extends KeySubstring {
+  /** Only a spelling of the whole query can rank a match above the lowest rank. */
+  isRanked: boolean;
+}
+
 interface SearchQuery {
-  /** A species matches if its keys contain at least one substring of every condition. */
+  /** The whole query, normalized. */
+  phrase: string;
+  /** A species matches if its keys contain one of these spellings of the query or its first word. */
+  spellings: Spelling[];
+  /** A match must also contain at least one substring of every condition. */
   conditions: KeySubstring[][];
-  /** Spellings of the whole query, which rank the matches. */
-  phrases: KeySubstring[];
 }
 
 const ROMAJI_PATTERN = /^[a-z ]+$/;
@@ -39,7 +47,10 @@ function listRomajiSubstrings(romaji: string): KeySubstring[] {
 
 /** The `ascii` key includes the romaji, so the literal text needs no second search there. */
 function listSpellings(text: string, romajiSubstrings: KeySubstring[]): KeySubstring[] {
-  return [getLiteralSubstring(text), ...romajiSubstrings.filter((romaji) => romaji.text !== text)];
+  const romajiSpellings = romajiSubstrings.filter(
+    (romaji) => romaji.text !== text && isPossibleRomaji(romaji.text),
+  );
+  return [getLiteralSubstring(text), ...romajiSpellings];
 }
 
 function listTermConditions(term: string): KeySubstring[][] {
@@ -54,8 +65,13 @@ function listTermConditions(term: string): KeySubstring[][] {
 export function parseSearchQuery(text: string): SearchQuery | null {
   const phrase = normalizeSearchText(text);
   if (phrase === '') return null;
-  return {
-    conditions: [...new Set(phrase.split(' '))].flatMap(listTermConditions),
-    phrases: listSpellings(phrase, listRomajiSubstrings(phrase).slice(0, 1)),
-  };
+  const terms = [...new Set(phrase.split(' '))];
+  const [termSpellings, ...conditions] = terms.flatMap(listTermConditions);
+  const phraseSpellings = listSpellings(phrase, listRomajiSubstrings(phrase).slice(0, 1));
+  const spellings = phraseSpellings.map(({ keyName, text }) => ({ keyName, text, isRanked: true }));
+  for (const { keyName, text } of termSpellings) {
+    if (!spellings.some((spelling) => spelling.keyName === keyName && spelling.text === text))
+      spellings.push({ keyName, text, isRanked: false });
+  }
+  return { phrase, spellings, conditions };
 }

@@ -1,7 +1,9 @@
-import { addSearchFields } from '@yamabiko/schema';
+import { addSearchFields, RANKED_LETTERS, type Species } from '@yamabiko/schema';
 
 import { buildSpecies, FIXED_PACK_CONTENT } from '../../../../dev/pack-server';
-import { buildSpeciesIndex, searchSpecies } from '../domain/speciesIndex';
+import { generateSpecies } from '../../../../test/browser/fixtures/generateSpecies';
+import { searchSpecies } from '../domain/searchSpecies';
+import { buildSpeciesIndex } from '../domain/speciesIndex';
 
 const SPECIES = [
   ...FIXED_PACK_CONTENT.species.filter(({ kind }) => kind === 'bird'),
@@ -29,8 +31,38 @@ const SPECIES = [
   ),
 ];
 
+function addKeysWithoutLetterRanks(species: Species[]) {
+  return addSearchFields(species).map(
+    ({ searchKeys: { letterRanks, ...searchKeys }, ...record }) => ({ ...record, searchKeys }),
+  );
+}
+
+test('the stored ranks of each letter give the same list as a scan', () => {
+  const species = [
+    ...SPECIES,
+    ...generateSpecies(60),
+    buildSpecies({ id: 'one-letter-name', nameEn: 'X' }),
+    buildSpecies({
+      id: 'one-letter-word',
+      nameKana: 'はっか',
+      scientificName: 'Mentha x piperita L.',
+    }),
+  ];
+  const [storedIds, scannedIds] = [addSearchFields(species), addKeysWithoutLetterRanks(species)]
+    .map((records) => buildSpeciesIndex(records, 'ja'))
+    .map((index) =>
+      [...RANKED_LETTERS].map((letter) => searchSpecies(index, letter).map(({ id }) => id)),
+    );
+  expect(storedIds).toEqual(scannedIds);
+  expect(storedIds[RANKED_LETTERS.indexOf('x')].slice(0, 2)).toEqual([
+    'one-letter-name',
+    'one-letter-word',
+  ]);
+});
+
 describe.each([
   ['precomputed keys', addSearchFields(SPECIES)],
+  ['precomputed keys but no letterRanks', addKeysWithoutLetterRanks(SPECIES)],
   ['no precomputed keys', SPECIES.map(({ nameRomaji, ...species }) => species)],
 ])('with %s', (_name, species) => {
   const index = buildSpeciesIndex(species, 'ja');
@@ -91,6 +123,14 @@ describe.each([
 
   test('ranks the start of a name above the start of a later word', () => {
     expect(listMatches('whi')).toEqual(['マナヅル', 'オオルリ']);
+  });
+
+  test('lists a species once when both its English name and its romaji match', () => {
+    expect(listMatches('oo').filter((name) => name === 'カッコウ')).toHaveLength(1);
+  });
+
+  test('ignores a repeated word', () => {
+    expect(listMatches('e e').sort()).toEqual(listMatches('e').sort());
   });
 
   test.each(['.*', '[', '\\', 'すjapanese bush', 'diphoneうぐいす', 'x'.repeat(10_000)])(
