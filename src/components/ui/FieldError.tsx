@@ -1,17 +1,15 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ICON_SIZES, SPACING } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useLiveRegionAnnouncement } from './useAnnouncement';
 
 /** The reason why a field is invalid or an action failed. It renders nothing without a message. */
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
-  useEffect(() => {
-    // iOS has no live regions.
-    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useLiveRegionAnnouncement(message);
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="assertive" style={styles.row}>

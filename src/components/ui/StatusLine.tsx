@@ -12,6 +12,7 @@ import { MIN_TOUCH_TARGET, RADII, SPACING, useDesignTokens } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useLiveRegionAnnouncement } from './useAnnouncement';
 
 /** With less room than this for the text, the action moves to its own line. */
 const MIN_TEXT_WIDTH = 140;
@@ -39,6 +40,7 @@ export function StatusLine({
 }: StatusLineProps): ReactElement {
   const { colors } = useDesignTokens();
   const { fontScale } = useWindowDimensions();
+  useLiveRegionAnnouncement(message);
   return (
     <View
       aria-live="polite"

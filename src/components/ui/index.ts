@@ -23,5 +23,6 @@ export { StatusLine } from './StatusLine';
 export type { StatusLineProps } from './StatusLine';
 export { TextArea } from './TextArea';
 export { Touchable } from './Touchable';
+export { useAnnouncement, useLiveRegionAnnouncement } from './useAnnouncement';
 export { useAsyncAction } from './useAsyncAction';
 export { useListPadding } from './useListPadding';

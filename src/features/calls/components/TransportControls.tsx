@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText, Chip, Icon, Touchable } from '@/components/ui';
+import { AppText, Chip, Icon, Touchable, useLiveRegionAnnouncement } from '@/components/ui';
 import { useAppServices } from '@/context';
 import { useLocalizedStrings } from '@/i18n';
 import { defineThemedStyles, ICON_SIZES, RADII, SPACING, useThemedStyles } from '@/theme';
@@ -25,6 +25,7 @@ export function TransportControls({ call }: { call: Call }): ReactElement {
   const { isPlaying, actionLabel, togglePlayback } = usePlayToggle(call);
   const isHalfSpeed = useStore(store, (state) => state.playbackRate === HALF_SPEED_RATE);
   const isSilenced = useStore(store, (state) => state.silentModeHint === 'detected');
+  useLiveRegionAnnouncement(isSilenced ? strings.silentModeDetected : undefined);
   const elapsedTime = useStore(store, (state) =>
     formatPosition(state.selectedCall === call ? state.positionSec : 0),
   );

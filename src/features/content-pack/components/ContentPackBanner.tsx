@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, BannerCard, Button, Icon, ProgressBar } from '@/components/ui';
+import {
+  AppText,
+  BannerCard,
+  Button,
+  Icon,
+  ProgressBar,
+  useLiveRegionAnnouncement,
+} from '@/components/ui';
 import { SPACING } from '@/theme';
 
 import { usePackNotice } from '../hooks/usePackNotice';
@@ -9,6 +16,7 @@ import { usePackNotice } from '../hooks/usePackNotice';
 /** Offers the download, update or retry, and shows progress. It renders nothing when the pack is ready. */
 export function ContentPackBanner(): ReactElement | null {
   const notice = usePackNotice();
+  useLiveRegionAnnouncement(notice?.title);
   if (!notice) return null;
   return (
     <BannerCard tone={notice.status === 'error' ? 'alert' : 'action'} style={styles.card}>

@@ -2,7 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText, Button, Card, Icon, ProgressBar } from '@/components/ui';
+import {
+  AppText,
+  Button,
+  Card,
+  Icon,
+  ProgressBar,
+  useLiveRegionAnnouncement,
+} from '@/components/ui';
 import { useAppServices } from '@/context';
 import { COMMON_STRINGS, localizeField, useLanguage } from '@/i18n';
 import { defineThemedStyles, ICON_SIZES, RADII, SPACING, useThemedStyles } from '@/theme';
@@ -24,6 +31,8 @@ export function ContentPackSection(): ReactElement {
   const strings = CONTENT_PACK_STRINGS[language];
   const hasFailed = notice?.status === 'error';
   const canDelete = !progress && (installedPack !== null || storedParts.length > 0);
+  const title = notice?.title ?? strings.readyTitle;
+  useLiveRegionAnnouncement(title);
 
   return (
     <Card style={styles.card}>
@@ -37,7 +46,7 @@ export function ContentPackSection(): ReactElement {
         </View>
         <View style={styles.summaryText}>
           <AppText aria-live="polite" variant="rowTitle">
-            {notice?.title ?? strings.readyTitle}
+            {title}
           </AppText>
           <AppText variant="detail" color="secondaryText">
             {notice?.detail ?? (catalog && localizeField(catalog.park, 'name', language))}

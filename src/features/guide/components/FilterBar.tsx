@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText, Icon, Touchable } from '@/components/ui';
+import { AppText, Icon, Touchable, useLiveRegionAnnouncement } from '@/components/ui';
 import { useLocalizedStrings } from '@/i18n';
 import { defineThemedStyles, ICON_SIZES, RADII, SPACING, useThemedStyles } from '@/theme';
 
@@ -22,10 +22,12 @@ export function FilterBar({
 }: FilterBarProps): ReactElement {
   const styles = useThemedStyles(themedStyles);
   const strings = useLocalizedStrings(GUIDE_STRINGS);
+  const countText = strings.formatSpeciesCount(resultCount);
+  useLiveRegionAnnouncement(countText);
   return (
     <View style={styles.bar}>
       <View aria-live="polite" style={styles.counts}>
-        <AppText variant="rowTitle">{strings.formatSpeciesCount(resultCount)}</AppText>
+        <AppText variant="rowTitle">{countText}</AppText>
         {seenCount > 0 && (
           <AppText variant="detail" color="secondaryText">
             {strings.formatSeenCount(seenCount)}

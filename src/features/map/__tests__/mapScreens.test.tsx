@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { FakeDevice } from '../../../../test/fakes';
 import { FakeMapRenderer } from '../../../../test/fakes/FakeMapRenderer';
@@ -8,6 +9,13 @@ import { performAction, pressControl, renderApp } from '../../../../test/renderA
 const [START] = LOOP_ROUTE.cells;
 const getMapProps = () => screen.UNSAFE_getByType(FakeMapRenderer).props;
 const findMarker = (markerId) => getMapProps().scene.markers.find(({ id }) => id === markerId);
+
+function waitForAnnouncement(message) {
+  return waitFor(
+    () => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message),
+    { timeout: 10_000 },
+  );
+}
 
 async function openMap() {
   const device = new FakeDevice();
@@ -124,11 +132,13 @@ test('the off-route alert shows until the walker returns, and the finish offers 
   await walkBetween(0, 20);
   await performAction(() => leaveLoop(device));
   expect(screen.getByText('The route is 100 m to the north')).toBeOnTheScreen();
+  await waitForAnnouncement('You are off the route');
 
   await walkBetween(20, LOOP_ROUTE.lengthM);
   await performAction(() => leaveLoop(device));
   expect(screen.queryByText('You are off the route')).toBeNull();
   expect(screen.getByText('You have reached the finish')).toBeOnTheScreen();
+  await waitForAnnouncement('You have reached the finish');
   await pressControl('End walk');
   expect(screen.getByText('Your walk')).toBeOnTheScreen();
 });

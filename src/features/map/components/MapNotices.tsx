@@ -3,7 +3,15 @@ import type { Area } from '@yamabiko/schema';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText, BannerCard, Button, Icon, type IconName } from '@/components/ui';
+import {
+  AppText,
+  BannerCard,
+  Button,
+  Icon,
+  type IconName,
+  useAnnouncement,
+  useLiveRegionAnnouncement,
+} from '@/components/ui';
 import { useAppServices } from '@/context';
 import { formatVectorToRoute, PROGRESS_STRINGS } from '@/features/walk';
 import type { WalkProgress } from '@/features/walk/ui';
@@ -47,7 +55,11 @@ export function MapNotices({
   const progressStrings = PROGRESS_STRINGS[language];
   const canAlert = usePreference('offRouteAlert') && fix && progress?.walk.status === 'active';
   const vectorToRoute = canAlert && progress.isOffRoute ? progress.vectorToRoute : null;
+  const isOutside = fix && isOutsideArea(area.bbox, fix);
   useFocusEffect(useAppServices().walkProgress.registerAlertDisplay);
+  useAnnouncement(vectorToRoute ? progressStrings.offRoute : undefined);
+  useAnnouncement(progress?.isFinished ? progressStrings.finishReached : undefined);
+  useLiveRegionAnnouncement(isOutside ? strings.outsideArea : undefined);
 
   return (
     <View style={styles.notices}>
@@ -95,9 +107,7 @@ export function MapNotices({
       )}
       <View aria-live="polite" style={styles.chips}>
         {isAvailable && !fix && <NoticeChip icon="locate" label={strings.findingPosition} />}
-        {fix && isOutsideArea(area.bbox, fix) && (
-          <NoticeChip icon="compass-outline" label={strings.outsideArea} />
-        )}
+        {isOutside && <NoticeChip icon="compass-outline" label={strings.outsideArea} />}
       </View>
       {staleAgeMs !== null && (
         <NoticeChip

@@ -1,10 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { AppText, BannerCard, Icon, IconButton, Touchable } from '@/components/ui';
+import { AppText, BannerCard, Icon, IconButton, Touchable, useAnnouncement } from '@/components/ui';
 import { useAppServices } from '@/context';
 import { useLocalizedStrings } from '@/i18n';
 import {
@@ -26,10 +26,7 @@ export function InAppBanner(): ReactElement | null {
   const banners = useStore(notifications.store, (state) => state.banners);
   const banner = banners.at(0);
   const label = banner ? `${banner.title}. ${banner.body}` : '';
-
-  useEffect(() => {
-    if (label) AccessibilityInfo.announceForAccessibility(label);
-  }, [label]);
+  useAnnouncement(label);
 
   if (!banner) return null;
   return (
