@@ -1,4 +1,5 @@
 export type { ColorRole } from './colors';
+export { buildFieldFrame } from './fieldFrame';
 export { useMapColors } from './mapColors';
 export type { MapColors } from './mapColors';
 export {

@@ -4,8 +4,8 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { formatInteger } from '@/i18n';
 import {
+  buildFieldFrame,
   defineThemedStyles,
-  RADII,
   SPACING,
   TEXT_STYLES,
   useDesignTokens,
@@ -62,10 +62,7 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     minHeight: 100,
     maxHeight: 200,
     padding: SPACING.md,
-    borderRadius: RADII.control,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-    backgroundColor: colors.insetBackground,
+    ...buildFieldFrame(colors),
     color: colors.primaryText,
     textAlignVertical: 'top',
   },

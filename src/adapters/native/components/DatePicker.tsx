@@ -6,9 +6,9 @@ import { Platform, View } from 'react-native';
 import { AppText, Icon, Touchable } from '@/components/ui';
 import { formatDate, useLanguage } from '@/i18n';
 import {
+  buildFieldFrame,
   defineThemedStyles,
   MIN_TOUCH_TARGET,
-  RADII,
   SPACING,
   useDesignTokens,
   useThemedStyles,
@@ -70,10 +70,7 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
-    borderRadius: RADII.control,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-    backgroundColor: colors.insetBackground,
+    ...buildFieldFrame(colors),
   },
   invalidField: { borderColor: colors.error },
   dateText: { flex: 1 },

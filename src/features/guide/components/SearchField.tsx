@@ -4,10 +4,10 @@ import { TextInput, View } from 'react-native';
 import { Icon, IconButton } from '@/components/ui';
 import { useLocalizedStrings } from '@/i18n';
 import {
+  buildFieldFrame,
   defineThemedStyles,
   ICON_SIZES,
   MIN_TOUCH_TARGET,
-  RADII,
   SPACING,
   TEXT_STYLES,
   useDesignTokens,
@@ -80,9 +80,7 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     paddingVertical: SPACING.sm,
     paddingLeft: SPACING.wide,
     paddingRight: MIN_TOUCH_TARGET,
-    borderRadius: RADII.control,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
+    ...buildFieldFrame(colors),
     backgroundColor: colors.surfaceBackground,
     color: colors.primaryText,
   },

@@ -3,7 +3,7 @@ import { Keyboard, View } from 'react-native';
 
 import { AppText, Icon, OptionRow, Touchable } from '@/components/ui';
 import { useLanguage } from '@/i18n';
-import { defineThemedStyles, RADII, SPACING, useThemedStyles } from '@/theme';
+import { buildFieldFrame, defineThemedStyles, SPACING, useThemedStyles } from '@/theme';
 
 import type { AreaSnapshot } from '../domain/sighting';
 import { getAreaLabel } from '../domain/sightingLabels';
@@ -69,10 +69,7 @@ const themedStyles = defineThemedStyles(({ colors }) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
-    borderRadius: RADII.control,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-    backgroundColor: colors.insetBackground,
+    ...buildFieldFrame(colors),
   },
   value: { flex: 1 },
   options: { gap: SPACING.sm },
