@@ -83,3 +83,14 @@ test('fingers page, pinch and dismiss the photos', async ({ page }) => {
   await dragFingers(page, [195, 300, 195, 600]);
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('the header names the species while its names are scrolled out of view', async ({ page }) => {
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openSpecies(page, FIXED_PACK_CONTENT.species[0], 'japanese');
+  const header = page.getByRole('heading').first();
+  await expect(header).toHaveText('Field guide');
+  await page.getByRole('heading', { name: 'Where to find it' }).scrollIntoViewIfNeeded();
+  await expect(header).toHaveText('Japanese Bush Warbler');
+  await page.getByRole('button', { name: 'Next: Japanese Tit' }).click();
+  await expect(header).toHaveText('Field guide');
+});

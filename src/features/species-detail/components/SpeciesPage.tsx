@@ -1,5 +1,5 @@
 import type { Species } from '@yamabiko/schema';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Card, Icon, ScrollPage } from '@/components/ui';
@@ -16,12 +16,20 @@ import { SeasonCard } from './SeasonCard';
 import { SpeciesNames } from './SpeciesNames';
 import { SPECIES_DETAIL_STRINGS } from '../strings';
 
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
 interface SpeciesPageProps {
   catalog: PackCatalog;
   species: Species;
+  /** Reports whether the names have scrolled under the header. */
+  onNamesHiddenChange(areNamesHidden: boolean): void;
 }
 
-export function SpeciesPage({ catalog, species }: SpeciesPageProps): ReactElement {
+export const SpeciesPage = memo(function SpeciesPage({
+  catalog,
+  species,
+  onNamesHiddenChange,
+}: SpeciesPageProps): ReactElement {
   const strings = useLocalizedStrings(SPECIES_DETAIL_STRINGS);
   const calls = useMemo(
     () => species.callIds.flatMap((id) => catalog.getCall(id) ?? []),
@@ -30,9 +38,22 @@ export function SpeciesPage({ catalog, species }: SpeciesPageProps): ReactElemen
   const photos = species.photoIds.flatMap((id) => catalog.getPhoto(id) ?? []);
   const storePaths = photos.map(({ localPath }) => catalog.getStorePath(localPath));
   const areas = catalog.areas.filter(({ id }) => species.areaIds.includes(id));
+  const heroHeightRef = useRef(Infinity);
+  useEffect(() => () => onNamesHiddenChange(false), [onNamesHiddenChange]);
   return (
-    <ScrollPage contentContainerStyle={styles.page}>
-      <Card style={styles.hero}>
+    <ScrollPage
+      contentContainerStyle={styles.page}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      onScroll={({ nativeEvent }) =>
+        onNamesHiddenChange(nativeEvent.contentOffset.y > heroHeightRef.current)
+      }
+    >
+      <Card
+        style={styles.hero}
+        onLayout={({ nativeEvent }) => {
+          heroHeightRef.current = nativeEvent.layout.height;
+        }}
+      >
         <PhotoCarousel key={storePaths.join()} photos={photos} storePaths={storePaths} />
         <SpeciesNames species={species} />
       </Card>
@@ -51,7 +72,7 @@ export function SpeciesPage({ catalog, species }: SpeciesPageProps): ReactElemen
       <SpeciesSightingList speciesId={species.id} />
     </ScrollPage>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The action bar, not the page, clears the home indicator.

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { EmptyState, Screen } from '@/components/ui';
+import { getSpeciesName } from '@/features/content-pack';
 import { DownloadPrompt, useCatalog } from '@/features/content-pack/ui';
-import { useLocalizedStrings } from '@/i18n';
+import { useLanguage } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { SpeciesActionBar } from '../components/SpeciesActionBar';
@@ -14,9 +15,11 @@ export function SpeciesDetailScreen({
   route,
 }: RootScreenProps<'SpeciesDetail'>): ReactElement {
   const { speciesId, listedSpeciesIds = [] } = route.params;
-  const strings = useLocalizedStrings(SPECIES_DETAIL_STRINGS);
+  const language = useLanguage();
+  const strings = SPECIES_DETAIL_STRINGS[language];
   const catalog = useCatalog();
   const species = catalog?.getSpecies(speciesId);
+  const [areNamesHidden, setAreNamesHidden] = useState(false);
 
   if (!catalog || !species) {
     return (
@@ -35,8 +38,16 @@ export function SpeciesDetailScreen({
   }
 
   return (
-    <Screen title={strings.guide} hasBackButton>
-      <SpeciesPage key={speciesId} catalog={catalog} species={species} />
+    <Screen
+      title={areNamesHidden ? getSpeciesName(species, language) : strings.guide}
+      hasBackButton
+    >
+      <SpeciesPage
+        key={speciesId}
+        catalog={catalog}
+        species={species}
+        onNamesHiddenChange={setAreNamesHidden}
+      />
       <SpeciesActionBar
         species={species}
         listedSpecies={listedSpeciesIds.flatMap((id) => catalog.getSpecies(id) ?? [])}
