@@ -5,7 +5,7 @@ import { locateCell, type RawCell, type RawTable, type TableRow } from './tableR
 
 type Columns = Record<string, CellType<unknown>>;
 
-const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|SPILL|DIV\/0)!)$/;
+const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|SPILL|CALC|ERROR|DIV\/0)!)$/;
 
 /** Names a change by the spreadsheet program that makes a cell invalid in any column. */
 function findSpreadsheetHint(rawCell: RawCell): string | undefined {
@@ -85,8 +85,8 @@ export function parseTable(
         name ? [[name, rawCells[columnNames.indexOf(name)] ?? ''] as const] : [],
       ),
     );
-    // A row with text only in unknown columns, such as a row number or a memo, is empty.
-    if (![...cellsByColumn.values()].some(Boolean)) return [];
+    // A row is empty despite a row number or a memo, or a lookup that is filled down past the data.
+    if ([...cellsByColumn.values()].every((cell) => cell === '' || cell === '#N/A')) return [];
     return parseRow({ source, rowNumber }, cellsByColumn, columns, problems);
   });
 }

@@ -1,3 +1,4 @@
+/** The patch of read-excel-file returns a formula error as its code, such as `#REF!`, not as empty. */
 import { join } from 'node:path';
 
 import { InvalidContentError } from '../problems';

@@ -111,6 +111,13 @@ test.each([
     },
   ]),
   ['one workbook', convertToWorkbook()],
+  [
+    'a lookup filled down past the last row, and a formula error in a memo',
+    convertToWorkbook(({ SPECIES }) => {
+      SPECIES[4][9] = new Error('#DIV/0!');
+      SPECIES.push(['', '', '', '', '', new Error('#N/A')]);
+    }),
+  ],
 ])('tables with %s give the same pack', async (_name, fileOverrides) => {
   expect(await computePackHash(await fileOverrides)).toBe(await computePackHash());
 });
@@ -127,6 +134,21 @@ test('a date and a formula error in a workbook are reported at their sheet and r
     expect.stringContaining('sheet SPECIES, row 6, column family: expected text'),
   ]);
 });
+
+test.each(['#N/A', '#REF!', '#CALC!'])(
+  '%s in an optional column of a workbook is an error',
+  async (errorCode) => {
+    const files = await convertToWorkbook(({ SPECIES }) => {
+      SPECIES[3][9] = 'nameEn';
+      SPECIES[4][9] = new Error(errorCode);
+    });
+    expect(await collectProblemMessages(await createBuildOptions(files))).toContainEqual(
+      expect.stringMatching(
+        /^error: .*row 5, column nameEn: .*the formula in this cell has an error/,
+      ),
+    );
+  },
+);
 
 test('a table that is both a file and a sheet is an error', async () => {
   const files = { ...(await convertToWorkbook()), 'species.csv': CONTENT_FILES['species.csv'] };
