@@ -34,8 +34,11 @@ export function formatMegabytes(sizeMb: number): string {
   return `${sizeMb.toFixed(1)} MB`;
 }
 
+/** `toLocaleString` creates a formatter on every call. */
+const INTEGER_FORMAT = new Intl.NumberFormat('en-US');
+
 export function formatInteger(value: number): string {
-  return value.toLocaleString('en-US');
+  return INTEGER_FORMAT.format(value);
 }
 
 /** An English count with its noun, such as "1 area" or "1,200 areas". */
