@@ -1,7 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { Species } from '@yamabiko/schema';
-import { type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useListPadding } from '@/components/ui';
@@ -9,7 +9,10 @@ import { useSeenSpeciesIds } from '@/features/sightings/ui';
 
 import { SpeciesRow } from './SpeciesRow';
 
-/** About two rows are rendered ahead. A keystroke can replace every rendered row. */
+/**
+ * About two rows are rendered ahead, and none before the first scroll, because a keystroke can
+ * replace every rendered row.
+ */
 const DRAW_DISTANCE = 100;
 
 interface SpeciesListProps {
@@ -25,6 +28,7 @@ export function SpeciesList({ species, header, emptyState }: SpeciesListProps): 
   const seenSpeciesIds = useSeenSpeciesIds();
   const listRef = useRef<FlashListRef<Species>>(null);
   useScrollToTop(listRef);
+  const [hasScrolled, setHasScrolled] = useState(false);
 
   // Read through a ref, so that a keystroke re-renders only the rows whose species changed.
   const speciesRef = useRef(species);
@@ -53,7 +57,7 @@ export function SpeciesList({ species, header, emptyState }: SpeciesListProps): 
       ref={listRef}
       testID="species-list"
       data={species}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={hasScrolled ? DRAW_DISTANCE : 0}
       renderItem={renderItem}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={header}
@@ -61,6 +65,7 @@ export function SpeciesList({ species, header, emptyState }: SpeciesListProps): 
       maintainVisibleContentPosition={{ disabled: true }}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
+      onScroll={hasScrolled ? undefined : () => setHasScrolled(true)}
       onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={listPadding}
     />
