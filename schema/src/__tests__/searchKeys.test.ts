@@ -3,7 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { toKatakana } from 'wanakana';
 
 import { foldPartialRomaji, foldRomaji, isPossibleRomaji, romanizeKana } from '../romaji';
-import { addSearchFields, normalizeSearchText, romanizeReading } from '../searchKeys';
+import {
+  addSearchFields,
+  normalizeSearchText,
+  romanizeReading,
+  searchFieldsSchema,
+} from '../searchKeys';
 
 const PARAMETERS = { seed: 1, numRuns: 500 };
 
@@ -120,5 +125,20 @@ describe('gojuonIndex', () => {
     expect(species.map(({ searchKeys }) => sortedReadings[searchKeys.gojuonIndex])).toEqual(
       readings,
     );
+  });
+});
+
+describe('letterRanks', () => {
+  const [{ searchKeys }] = addSearchFields([
+    { nameJa: 'チドリ', nameKana: 'ちどり', nameEn: 'Z', scientificName: 'Ab x yb', family: '' },
+  ]);
+
+  it('has the rank of each letter, with "t" as a start of "chi"', () => {
+    expect(searchKeys.letterRanks).toBe('31310001100000100101000425');
+  });
+
+  it('is optional in a pack', () => {
+    const fields = { searchKeys: { ...searchKeys, letterRanks: undefined } };
+    expect(searchFieldsSchema.parse(JSON.parse(JSON.stringify(fields)))).toEqual(fields);
   });
 });

@@ -9,7 +9,7 @@ import {
 
 export type SearchKeyName = 'japanese' | 'ascii' | 'romaji';
 
-export interface KeySubstring {
+interface KeySubstring {
   keyName: SearchKeyName;
   text: string;
 }

@@ -6,7 +6,7 @@ import type { Language } from '@/i18n';
 import type { SearchKeyName } from './searchQuery';
 import { buildTextColumn, type TextColumn } from './textColumn';
 
-export type KeyedSpecies = Species & { searchKeys: SearchKeys };
+type KeyedSpecies = Species & { searchKeys: SearchKeys };
 
 const SORT_INDEX_NAMES = { ja: 'gojuonIndex', en: 'alphabeticalIndex' } as const;
 type SortIndexName = (typeof SORT_INDEX_NAMES)[Language];
