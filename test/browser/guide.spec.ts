@@ -18,6 +18,14 @@ function listVisibleNames(page: Page) {
   );
 }
 
+async function openLargeGuide({ page, server, simulator }) {
+  const species = [...FIXED_PACK_CONTENT.species, ...generateSpecies(300)];
+  await server.publishPack({ content: { ...FIXED_PACK_CONTENT, species } });
+  await page.goto('/');
+  await simulator.completeSetup();
+  await openTab(page, 'Birds');
+}
+
 test('acceptance 1: First-launch guides', async ({ page }) => {
   await page.goto('/');
   await finishOnboarding(page, 'skip');
@@ -74,11 +82,7 @@ test('search, filters and scroll position survive a visit to Species Detail', as
   server,
   simulator,
 }) => {
-  const species = [...FIXED_PACK_CONTENT.species, ...generateSpecies(300)];
-  await server.publishPack({ content: { ...FIXED_PACK_CONTENT, species } });
-  await page.goto('/');
-  await simulator.completeSetup();
-  await openTab(page, 'Birds');
+  await openLargeGuide({ page, server, simulator });
   await getButton(page, 'Filters').click();
   await page.getByRole('checkbox', { name: 'Forest' }).click();
   await getButton(page, /^Show/).click();
@@ -101,4 +105,22 @@ test('search, filters and scroll position survive a visit to Species Detail', as
   await page.getByRole('searchbox').fill('an');
   await expect(getButton(page, 'Remove filter: Forest')).toBeInViewport();
   await expect.poll(async () => (await listVisibleNames(page)).length).toBeGreaterThan(5);
+});
+
+test('rows fill a list that has not been scrolled', async ({ page, server, simulator }) => {
+  const pollUnfilledHeight = () =>
+    expect.poll(() =>
+      page.getByTestId('species-list').evaluate((list) => {
+        const cells = [...list.querySelectorAll('div:has(> [data-testid="species-row"])')];
+        const bottoms = cells.map((cell) => cell.getBoundingClientRect().bottom);
+        return list.getBoundingClientRect().bottom - Math.max(...bottoms);
+      }),
+    );
+  await openLargeGuide({ page, server, simulator });
+  await pollUnfilledHeight().toBeLessThanOrEqual(0);
+  await page.getByRole('searchbox').fill('penguin');
+  await getButton(page, 'Clear search').click();
+  await pollUnfilledHeight().toBeLessThanOrEqual(0);
+  await page.setViewportSize({ width: 390, height: 1300 });
+  await pollUnfilledHeight().toBeLessThanOrEqual(0);
 });
