@@ -9,7 +9,7 @@ import { useLiveRegionAnnouncement } from './useAnnouncement';
 
 /** The reason why a field is invalid or an action failed. It renders nothing without a message. */
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
-  useLiveRegionAnnouncement(message);
+  useLiveRegionAnnouncement(message, 'assertive');
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="assertive" style={styles.row}>

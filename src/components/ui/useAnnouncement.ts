@@ -3,23 +3,31 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** A message that is replaced sooner, such as a result count during typing, is not spoken. */
-const ANNOUNCEMENT_DELAY_MS = 500;
+/** A message that is replaced within its delay, such as a result count during typing, is not spoken. */
+const DELAYS_MS = { assertive: 0, polite: 500 };
+
+type Politeness = keyof typeof DELAYS_MS;
 
 /** Speaks `message` when it appears or changes, unless its screen is behind another. */
-export function useAnnouncement(message: string | undefined): void {
+export function useAnnouncement(
+  message: string | undefined,
+  politeness: Politeness = 'assertive',
+): void {
   const navigation = use(NavigationContext);
   useEffect(() => {
     if (!message) return undefined;
     const timer = setTimeout(() => {
       if (navigation && !navigation.isFocused()) return;
       AccessibilityInfo.announceForAccessibility(message);
-    }, ANNOUNCEMENT_DELAY_MS);
+    }, DELAYS_MS[politeness]);
     return () => clearTimeout(timer);
-  }, [message, navigation]);
+  }, [message, navigation, politeness]);
 }
 
 /** Speaks the text of an `aria-live` element on iOS, which has no live regions. */
-export function useLiveRegionAnnouncement(message: string | undefined): void {
-  useAnnouncement(Platform.OS === 'ios' ? message : undefined);
+export function useLiveRegionAnnouncement(
+  message: string | undefined,
+  politeness: Politeness = 'polite',
+): void {
+  useAnnouncement(Platform.OS === 'ios' ? message : undefined, politeness);
 }

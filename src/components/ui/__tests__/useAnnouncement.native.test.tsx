@@ -18,7 +18,10 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 test('speaks only the last of several messages in quick succession, and only once', () => {
-  const { rerender } = renderHook(useAnnouncement, { initialProps: '20 species' });
+  const { rerender } = renderHook((message) => useAnnouncement(message, 'polite'), {
+    initialProps: '20 species',
+  });
+  jest.advanceTimersByTime(300);
   rerender('3 species');
   expect(listAnnouncements()).toEqual(['3 species']);
   rerender('3 species');
