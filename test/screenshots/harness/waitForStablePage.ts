@@ -4,7 +4,7 @@ const STABLE_FRAME_COUNT = 6;
 /** A page that never stops changing, as during playback, is captured after this many frames. */
 const MAX_FRAME_COUNT = 60;
 
-/** Waits until fonts and visible images are loaded, and the DOM has stopped changing. */
+/** Waits until fonts and visible images are loaded, and the DOM and animations have stopped. */
 export async function waitForStablePage(page: Page): Promise<void> {
   await page.evaluate(
     async ([stableFrameCount, maxFrameCount]) => {
@@ -29,7 +29,14 @@ export async function waitForStablePage(page: Page): Promise<void> {
             image.checkVisibility() &&
             image.getBoundingClientRect().top < innerHeight,
         );
-        unchangedFrameCount = isLoading ? 0 : unchangedFrameCount + 1;
+        // A dialog's fade changes no node, and the dialog gets its role only when the fade ends.
+        const isAnimating = document
+          .getAnimations()
+          .some(
+            ({ playState, effect }) =>
+              playState === 'running' && effect?.getTiming().iterations !== Infinity,
+          );
+        unchangedFrameCount = isLoading || isAnimating ? 0 : unchangedFrameCount + 1;
       }
       observer.disconnect();
     },
